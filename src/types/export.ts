@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { idField, timeField } from './fields';
+
+/** The newest export of one item and kind. */
+export const savedExportSchema = z.object({
+  id: idField,
+  itemId: idField,
+  kind: z.enum(['pdf', 'png', 'gbns']),
+  /** Relative to the documents folder. */
+  path: z.string(),
+  /** The export goes when any of these is deleted: it holds their names. */
+  signIds: z.array(idField),
+  createdAt: timeField,
+});
+
+export const exportChoicesSchema = z.object({
+  /** Null stands for the paper of the device's region. */
+  paper: z.enum(['a4', 'letter', 'wide']).nullable().default(null),
+  layout: z.enum(['full', 'tent']).default('full'),
+});
+
+export type SavedExport = z.infer<typeof savedExportSchema>;
+export type ExportChoices = z.infer<typeof exportChoicesSchema>;
