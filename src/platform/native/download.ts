@@ -1,0 +1,3 @@
+import type { Download } from '../../services/download';
+
+export const download: Download = {};

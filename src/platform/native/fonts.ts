@@ -1,0 +1,3 @@
+import type { FontFiles } from '../../services/fonts';
+
+export const fonts: FontFiles = {};

@@ -1,0 +1,3 @@
+import type { Gradient } from '../../services/gradient';
+
+export const gradient: Gradient = {};

@@ -1,0 +1,3 @@
+import type { ImageSources } from '../../services/imageSources';
+
+export const imageSources: ImageSources = {};

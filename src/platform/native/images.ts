@@ -1,0 +1,3 @@
+import type { Images } from '../../services/images';
+
+export const images: Images = {};

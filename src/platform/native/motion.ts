@@ -1,0 +1,3 @@
+import type { Motion } from '../../services/motion';
+
+export const motion: Motion = {};

@@ -1,0 +1,3 @@
+import type { Picture } from '../../services/picture';
+
+export const picture: Picture = {};

@@ -1,0 +1,3 @@
+import type { Share } from '../../services/share';
+
+export const share: Share = {};

@@ -1,0 +1,3 @@
+import type { Tv } from '../../services/tv';
+
+export const tv: Tv = {};

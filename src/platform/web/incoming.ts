@@ -1,0 +1,3 @@
+import type { Incoming } from '../../services/incoming';
+
+export const incoming: Incoming = {};

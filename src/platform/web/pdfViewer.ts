@@ -1,0 +1,3 @@
+import type { PdfViewer } from '../../services/pdfViewer';
+
+export const pdfViewer: PdfViewer = {};

@@ -1,0 +1,3 @@
+import type { Print } from '../../services/print';
+
+export const print: Print = {};

@@ -1,0 +1,3 @@
+import type { Screen } from '../../services/screen';
+
+export const screen: Screen = {};

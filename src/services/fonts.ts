@@ -1,0 +1,1 @@
+export type FontFiles = Record<string, never>;

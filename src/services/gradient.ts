@@ -1,0 +1,1 @@
+export type Gradient = Record<string, never>;

@@ -1,0 +1,5 @@
+import uuid from 'react-native-uuid';
+
+export const newId = (): string => uuid.v4();
+
+export const now = (): string => new Date().toISOString();

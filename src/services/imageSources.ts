@@ -1,0 +1,1 @@
+export type ImageSources = Record<string, never>;

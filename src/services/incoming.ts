@@ -1,0 +1,1 @@
+export type Incoming = Record<string, never>;

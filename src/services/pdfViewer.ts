@@ -1,0 +1,1 @@
+export type PdfViewer = Record<string, never>;

@@ -1,0 +1,1 @@
+export type Picture = Record<string, never>;

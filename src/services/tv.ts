@@ -1,0 +1,1 @@
+export type Tv = Record<string, never>;

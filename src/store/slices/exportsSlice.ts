@@ -1,0 +1,8 @@
+import { recordTable } from '../records';
+
+export const {
+  reducer: exportsReducer,
+  selectAll: selectExports,
+  selectById: selectExport,
+  selectEntities: selectExportsById,
+} = recordTable('exports');

@@ -1,0 +1,1 @@
+export const incomingReducer = (state = null): null => state;

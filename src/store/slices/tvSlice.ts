@@ -1,0 +1,1 @@
+export const tvReducer = (state = null): null => state;
