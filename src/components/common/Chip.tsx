@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { RADIUS, SPACE, themedStyles, TOUCH_TARGET } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** ARIA calls a chosen button pressed; the phones' screen readers, selected. */
+export const chosenState = (isChosen: boolean | undefined) =>
+  Platform.OS === 'web'
+    ? { 'aria-pressed': isChosen }
+    : { 'aria-selected': isChosen };
+
+interface Props extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+  icon?: IconName;
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, ...rest }: Props) {
+  const styles = useStyles();
+  const tone = selected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      aria-label={label}
+      style={styles.target}
+      {...chosenState(selected)}
+      {...rest}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.text}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface RowProps {
+  /** Names the group for screen readers. */
+  label: string;
+  /** One line that scrolls sideways, in place of wrapping. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function ChipRow({ label, scrolls, children }: RowProps) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={!scrolls && styles.wrapping}>
+      {scrolls ? (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.line}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChoiceProps<Value> extends Omit<RowProps, 'children'> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One of a few options, as chips. */
+export function ChipChoice<Value>({
+  options,
+  value,
+  onChange,
+  ...row
+}: ChoiceProps<Value>) {
+  return (
+    <ChipRow {...row}>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: 280,
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  chip: {
+    minHeight: 36,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  selected: { backgroundColor: palette.primary, borderColor: palette.primary },
+  text: { flexShrink: 1 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
+  line: { gap: SPACE.s },
+}));

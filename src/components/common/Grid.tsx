@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme';
+import { FLOATING_CLEARANCE } from './FloatingButton';
+import { useMeasuredSize } from './useMeasuredSize';
+
+const GAP = SPACE.m;
+const EDGE = SPACE.page - GAP / 2;
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface Props<Item extends { id: string }> {
+  items: readonly Item[];
+  /** The grid has as many columns of this width as fit, and at least two. */
+  minCellWidth: number;
+  /** Cells are recycled, so a cell keeps no state about its item. */
+  renderCell(item: Item, width: number): ReactElement;
+}
+
+const idOf = (item: { id: string }) => item.id;
+
+export function Grid<Item extends { id: string }>(props: Props<Item>) {
+  const [size, onLayout] = useMeasuredSize();
+  const room = (size?.width ?? 0) - 2 * EDGE;
+  const columns = Math.max(2, Math.floor(room / (props.minCellWidth + GAP)));
+  const width = room / columns - GAP;
+  return (
+    <View style={styles.fill} onLayout={onLayout}>
+      {size && (
+        <FlashList
+          data={props.items}
+          numColumns={columns}
+          keyExtractor={idOf}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          contentContainerStyle={styles.content}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>{props.renderCell(item, width)}</View>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: EDGE, paddingBottom: FLOATING_CLEARANCE },
+  cell: { padding: GAP / 2 },
+});
