@@ -1,0 +1,3 @@
+export function TvHost() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PictureHost() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BannerScreen } from '../screens/banner/BannerScreen';
+import { CharadesScreen } from '../screens/charades/CharadesScreen';
+import { GalleryScreen } from '../screens/gallery/GalleryScreen';
+import { LogosScreen } from '../screens/logos/LogosScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useLayout } from '../theme';
+import type { TabRoutes } from '../types/routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const tabBarPosition = useLayout().isSideBySide ? 'left' : 'bottom';
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
+      <Tab.Screen name="Logos" component={LogosScreen} />
+      <Tab.Screen name="Banner" component={BannerScreen} />
+      <Tab.Screen name="Charades" component={CharadesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

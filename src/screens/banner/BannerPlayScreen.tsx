@@ -1,0 +1,3 @@
+export function BannerPlayScreen() {
+  return null;
+}

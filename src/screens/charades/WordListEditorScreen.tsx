@@ -1,0 +1,3 @@
+export function WordListEditorScreen() {
+  return null;
+}

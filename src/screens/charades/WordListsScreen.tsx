@@ -1,0 +1,3 @@
+export function WordListsScreen() {
+  return null;
+}

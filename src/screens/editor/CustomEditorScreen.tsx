@@ -1,0 +1,3 @@
+export function CustomEditorScreen() {
+  return null;
+}

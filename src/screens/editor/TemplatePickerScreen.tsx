@@ -1,0 +1,3 @@
+export function TemplatePickerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogoPickerScreen() {
+  return null;
+}
