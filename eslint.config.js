@@ -9,6 +9,7 @@ module.exports = defineConfig([
       '**/.expo',
       '.cache',
       'public/pdfjs',
+      'dev/public',
       'test-results',
       'playwright-report',
     ],
