@@ -124,13 +124,22 @@ export class Library {
     }
   }
 
-  /** Takes in what other windows have stored under these keys. */
-  private async catchUp(keys: string[]) {
-    const read = await readRecords(this.disk.keyValue, keys);
+  /** Takes in what other windows have added, removed, or stored under `wanted`. */
+  private async catchUp(wanted: string[]) {
+    const { keyValue } = this.disk;
+    const there = new Set(await keyValue.getAllKeys());
+    const cameOrWent = [...there, ...this.stored.keys()].filter(
+      key => there.has(key) !== this.stored.has(key),
+    );
+    const keys = [...new Set([...wanted, ...cameOrWent])];
+    const read = await readRecords(keyValue, keys);
     const changed: Entries = new Map();
     for (const key of keys) {
       const theirs = read.records.get(key);
-      if (read.unreadable.has(key)) continue;
+      if (read.unreadable.has(key)) {
+        this.unreadable.add(key);
+        continue;
+      }
       if (isSameRecord(key, this.stored.get(key), theirs)) continue;
       if (theirs) this.stored.set(key, theirs);
       else this.stored.delete(key);
