@@ -5,7 +5,8 @@ import { idField, timeField } from './fields';
 export const savedExportSchema = z.object({
   id: idField,
   itemId: idField,
-  kind: z.enum(['pdf', 'png', 'gbns']),
+  /** A print job is a PDF too, kept apart so that it replaces no saved one. */
+  kind: z.enum(['pdf', 'print', 'png', 'gbns']),
   /** Relative to the documents folder. */
   path: z.string(),
   /** The export goes when any of these is deleted: it holds their names. */
@@ -21,3 +22,6 @@ export const exportChoicesSchema = z.object({
 
 export type SavedExport = z.infer<typeof savedExportSchema>;
 export type ExportChoices = z.infer<typeof exportChoicesSchema>;
+
+export const exportIdOf = (kind: SavedExport['kind'], itemId: string) =>
+  `${kind}-${itemId}`;

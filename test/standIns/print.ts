@@ -1,1 +1,9 @@
-export const printStandIn = () => ({});
+export function printStandIn() {
+  const jobs = [];
+  return {
+    jobs,
+    async open(path, isLandscape) {
+      jobs.push({ path, isLandscape });
+    },
+  };
+}
