@@ -1,6 +1,6 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Library } from '../services/library/Library';
-import { recordsEdited } from './records';
+import { recordsArrived, recordsEdited } from './records';
 import { saveFailed } from './slices/storageSlice';
 import type { AppDispatch, RootState } from './state';
 import { saveNow } from './thunks/storage';
@@ -25,6 +25,13 @@ export function autosave(library: Library) {
     effect({ payload }, { dispatch }) {
       library.edit(payload);
       saveAfter(AUTOSAVE_MS, dispatch);
+    },
+  });
+  // The library may have mended the records it hands over.
+  listener.startListening({
+    actionCreator: recordsArrived,
+    effect(_, { dispatch }) {
+      if (library.hasEdits) saveAfter(0, dispatch);
     },
   });
   listener.startListening({

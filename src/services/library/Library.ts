@@ -34,8 +34,12 @@ export class Library {
       this.alone(() => this.catchUp(keys)).catch(() => undefined);
     });
     windows?.onClosing(() => {
-      if (this.edits.size > 0) windows.leaveNote(writeNote(this.edits));
+      if (this.hasEdits) windows.leaveNote(writeNote(this.edits));
     });
+  }
+
+  get hasEdits(): boolean {
+    return this.edits.size > 0;
   }
 
   /** Shows everything stored, and resolves to the count of unreadable records. */
@@ -51,7 +55,7 @@ export class Library {
         this.edits.set(key, { base: this.stored.get(key), record });
         shown.set(key, record);
       }
-      this.show(toChange(this.dropDangling(shown)));
+      this.showMended(shown);
       if (this.unreadable.size === 0) await this.sweep().catch(() => undefined);
       return this.unreadable.size;
     });
@@ -67,12 +71,13 @@ export class Library {
   /** Rejects when a write fails. The edits then stay for the next try. */
   save(): Promise<void> {
     return this.alone(async () => {
-      if (this.edits.size === 0) return;
+      if (!this.hasEdits) return;
       if (this.disk.windows) await this.catchUp([...this.edits.keys()]);
+      this.showMended(new Map(), [...this.edits.keys()]);
       const batch: Entries = new Map();
       for (const [key, { record }] of this.edits) batch.set(key, record);
       await this.write(batch);
-      if (this.edits.size === 0) this.disk.windows?.clearNotes();
+      if (!this.hasEdits) this.disk.windows?.clearNotes();
     });
   }
 
@@ -99,7 +104,7 @@ export class Library {
         throw new Refusal(SAVE_FAILED, { cause });
       }
       for (const key of entries.keys()) this.edits.delete(key);
-      this.show(toChange(this.dropDangling(entries)));
+      this.showMended(entries, [...entries.keys()]);
     });
   }
 
@@ -148,7 +153,7 @@ export class Library {
       if (edit) this.edits.set(key, { base: theirs, record });
       changed.set(key, record);
     }
-    if (changed.size > 0) this.show(toChange(this.dropDangling(changed)));
+    if (changed.size > 0) this.showMended(changed);
   }
 
   private current(key: string) {
@@ -156,11 +161,14 @@ export class Library {
     return edit ? edit.record : this.stored.get(key);
   }
 
-  /** Mends records that name something deleted while they were being made. */
-  private dropDangling(changed: Entries): Entries {
+  /** Shows a change, first mending records that name something deleted. */
+  private showMended(
+    changed: Entries,
+    suspects = [...this.stored.keys(), ...this.edits.keys()],
+  ) {
     const isGone = (key: string) =>
       !this.current(key) && !this.unreadable.has(key);
-    for (const key of new Set([...this.stored.keys(), ...this.edits.keys()])) {
+    for (const key of suspects) {
       const before = this.current(key);
       if (!before) continue;
       const record = withoutReferences(before, isGone);
@@ -168,7 +176,7 @@ export class Library {
       this.edits.set(key, { base: this.stored.get(key), record });
       changed.set(key, record);
     }
-    return changed;
+    if (changed.size > 0) this.show(toChange(changed));
   }
 
   private async sweep() {
