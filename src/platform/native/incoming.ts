@@ -1,3 +1,34 @@
+import { Linking, Platform } from 'react-native';
 import type { Incoming } from '../../services/incoming';
+import { copyIn } from './filePicker';
+import { removeIfThere } from './files';
 
-export const incoming: Incoming = {};
+const FILE_URL = 'file://';
+const INBOX_COPY = /[/-]Inbox\/[^/]+$/;
+
+// The system repeats the launch URL for as long as the app runs.
+let hasAskedForLaunchUrl = false;
+
+/** iOS hands over a copy in the app's Inbox, and never clears it away. */
+async function takeFromInbox(url: string) {
+  const path = decodeURIComponent(url.slice(FILE_URL.length));
+  try {
+    return await copyIn(path, path.slice(path.lastIndexOf('/') + 1));
+  } finally {
+    if (INBOX_COPY.test(path)) await removeIfThere(path);
+  }
+}
+
+export const incoming: Incoming = {
+  listen(onFiles) {
+    function open(url: string | null) {
+      const isIos = Platform.OS === 'ios';
+      if (!url?.startsWith(isIos ? FILE_URL : 'content://')) return;
+      onFiles(Promise.all([isIos ? takeFromInbox(url) : copyIn(url, '')]));
+    }
+    if (!hasAskedForLaunchUrl) void Linking.getInitialURL().then(open);
+    hasAskedForLaunchUrl = true;
+    const watch = Linking.addEventListener('url', ({ url }) => open(url));
+    return () => watch.remove();
+  },
+};

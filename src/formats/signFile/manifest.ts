@@ -1,0 +1,98 @@
+import { colord, extend } from 'colord';
+import colourNames from 'colord/plugins/names';
+import { z } from 'zod';
+import { LIMITS } from '../../constants/limits';
+import { newSign } from '../../sign/newSign';
+import { deckSchema } from '../../types/deck';
+import { colourField, timeField } from '../../types/fields';
+import { logoSchema } from '../../types/logo';
+import { Refusal } from '../../types/refusal';
+import { layerSchema, signSchema } from '../../types/sign';
+import type { SignFileItems } from './contents';
+import { checkItemCount, NEWER_VERSION } from './refusals';
+
+extend([colourNames]);
+
+const VERSION = 1;
+
+export const MANIFEST_ENTRY = 'manifest.json';
+export const logoEntry = (id: string) => `logos/${id}.png`;
+
+// Another program may write colours and times in forms that Hailcard doesn't.
+const anyColour = colourField.or(
+  z
+    .string()
+    .refine(text => colord(text).isValid())
+    .transform(text => colord(text).alpha(1).toHex()),
+);
+const anyTime = timeField.or(
+  z
+    .string()
+    .pipe(z.coerce.date())
+    .transform(date => date.toISOString())
+    .pipe(timeField),
+);
+const times = { createdAt: anyTime, updatedAt: anyTime };
+
+const signData = signSchema
+  .extend({
+    ...times,
+    background: anyColour,
+    layers: z
+      .array(layerSchema.extend({ colour: anyColour }))
+      .max(LIMITS.layers),
+    renamed: z.boolean().optional(),
+  })
+  .transform(sign => ({
+    ...sign,
+    // Where the file doesn't say, a title other than the name is the user's own.
+    renamed:
+      sign.renamed ??
+      sign.title !== newSign('', '', { nameText: sign.nameText }).title,
+  }));
+
+const itemSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('sign'), data: signData }),
+  z.object({ type: z.literal('deck'), data: deckSchema.extend(times) }),
+  z.object({
+    type: z.literal('logo'),
+    data: logoSchema.extend({ createdAt: anyTime }),
+  }),
+]);
+
+const versionSchema = z.object({ version: z.number().min(VERSION) });
+const outlineSchema = z.object({
+  items: z.array(z.unknown()),
+  folders: z.array(z.string()).default([]),
+});
+
+export function parseManifest(text: string): SignFileItems {
+  const json: unknown = JSON.parse(text);
+  if (versionSchema.parse(json).version > VERSION) {
+    throw new Refusal(NEWER_VERSION);
+  }
+  const { items, folders } = outlineSchema.parse(json);
+  checkItemCount(items.length + folders.length);
+  const found: SignFileItems = { signs: [], decks: [], logos: [], folders };
+  for (const item of items) {
+    const { type, data } = itemSchema.parse(item);
+    if (type === 'sign') found.signs.push(data);
+    else if (type === 'deck') found.decks.push(data);
+    else found.logos.push(data);
+  }
+  return found;
+}
+
+export function printManifest(found: SignFileItems): string {
+  const { signs, decks, logos, folders } = found;
+  const items = [
+    ...signs.map(data => ({ type: 'sign', data })),
+    ...decks.map(data => ({ type: 'deck', data })),
+    ...logos.map(logo => ({
+      type: 'logo',
+      data: { ...logo, fileUri: logoEntry(logo.id) },
+    })),
+  ];
+  checkItemCount(items.length + folders.length);
+  return JSON.stringify({ version: VERSION, items, folders });
+}

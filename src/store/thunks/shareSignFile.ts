@@ -1,0 +1,62 @@
+import dayjs from 'dayjs';
+import type { SignFileItems } from '../../formats/signFile/contents';
+import { checkFileSize } from '../../formats/signFile/refusals';
+import type { FileStore } from '../../services/files';
+import type { Logo } from '../../types/logo';
+import { Refusal } from '../../types/refusal';
+import { selectBackUp, selectToShare, type SharedRef } from '../signFileItems';
+import type { Thunk } from '../state';
+import { shareExport } from './exports';
+
+const BACK_UP_ID = 'library';
+
+async function readPictures(files: FileStore, logos: Logo[]) {
+  const pictures = new Map<string, Uint8Array>();
+  let size = 0;
+  for (const { id, name, fileUri } of logos) {
+    const png = await files.read(fileUri).catch((cause: unknown) => {
+      throw new Refusal(
+        `The logo “${name}” can't be read. Delete it, then try again.`,
+        { cause },
+      );
+    });
+    checkFileSize((size += png.length));
+    pictures.set(id, png);
+  }
+  return pictures;
+}
+
+const share =
+  (itemId: string, title: string, items: SignFileItems): Thunk<Promise<void>> =>
+  async (dispatch, _, { files }) => {
+    const [{ writeSignFile }, pictures] = await Promise.all([
+      import('../../formats/signFile'),
+      readPictures(files, items.logos),
+    ]);
+    const bytes = await writeSignFile({ ...items, pictures });
+    const signIds = items.signs.map(sign => sign.id);
+    await dispatch(
+      shareExport({ kind: 'gbns', itemId, signIds, title, bytes }),
+    );
+  };
+
+export const shareSignFile =
+  (item: SharedRef): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const items = selectToShare(getState(), item);
+    const title =
+      (items.decks[0] ?? items.signs[0])?.title ?? items.logos[0]?.name;
+    if (title === undefined)
+      throw new Refusal(`This ${item.kind} was deleted.`);
+    await dispatch(share(item.id, title, items));
+  };
+
+export const backUpLibrary =
+  (): Thunk<Promise<void>> => async (dispatch, getState) => {
+    const items = selectBackUp(getState());
+    if (items.signs.length + items.decks.length + items.logos.length === 0) {
+      throw new Refusal('There are no signs or logos to back up yet.');
+    }
+    const title = `Hailcard back-up ${dayjs().format('YYYY-MM-DD')}`;
+    await dispatch(share(BACK_UP_ID, title, items));
+  };
