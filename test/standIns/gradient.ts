@@ -1,1 +1,1 @@
-export const gradientStandIn = () => ({});
+export const gradientStandIn = () => jest.fn(() => null);

@@ -1,8 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { DRAFT_BANNER } from '../../types/banner';
 import { recordTable } from '../records';
 
-export const {
-  reducer: bannerPresetsReducer,
-  selectAll: selectBannerPresets,
-  selectById: selectBannerPreset,
-  selectEntities: selectBannerPresetsById,
-} = recordTable('bannerPresets');
+const table = recordTable('bannerPresets');
+
+export const bannerPresetsReducer = table.reducer;
+
+/** The banner being edited, which is also the one that plays. */
+export const selectBanner = createSelector(
+  table.selectEntities,
+  presets => presets[DRAFT_BANNER.id] ?? DRAFT_BANNER,
+);
+
+export const selectBannerPresets = createSelector(table.selectAll, presets =>
+  presets
+    .filter(preset => preset.id !== DRAFT_BANNER.id)
+    .sort((a, b) => a.text.localeCompare(b.text)),
+);

@@ -1,8 +1,10 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { recordTable } from '../records';
 
-export const {
-  reducer: wordListsReducer,
-  selectAll: selectWordLists,
-  selectById: selectWordList,
-  selectEntities: selectWordListsById,
-} = recordTable('wordLists');
+const table = recordTable('wordLists');
+
+export const { reducer: wordListsReducer, selectById: selectWordList } = table;
+
+export const selectWordLists = createSelector(table.selectAll, lists =>
+  [...lists].sort((a, b) => a.name.localeCompare(b.name)),
+);

@@ -1,3 +1,0 @@
-import type { Gradient } from '../../services/gradient';
-
-export const gradient: Gradient = {};
