@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#0a0a0f" />
     <title>Hailcard</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/192.png" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
     <style>
       html,
       body,
