@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { recordTable } from '../records';
 
 export const {
@@ -6,3 +7,7 @@ export const {
   selectById: selectLogo,
   selectEntities: selectLogosById,
 } = recordTable('logos');
+
+export const selectNewestLogos = createSelector(selectLogos, logos =>
+  [...logos].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+);
