@@ -1,3 +1,11 @@
+import { Header, Screen } from '../../components/common';
+import { LogoLibrary } from '../../components/logos/LogoLibrary';
+
 export function LogosScreen() {
-  return null;
+  return (
+    <Screen inTabs>
+      <Header title="Logos" />
+      <LogoLibrary />
+    </Screen>
+  );
 }

@@ -1,0 +1,37 @@
+import { useCallback, useState } from 'react';
+import type { Logo } from '../../types/logo';
+import { Grid } from '../common';
+import { LogoCard } from './LogoCard';
+import { LogoMenu, type LogoTask } from './LogoMenu';
+
+const MIN_CARD_WIDTH = 170;
+
+interface Props {
+  logos: Logo[];
+  /** Without it, a tap opens the logo's menu. */
+  onPick?(logo: Logo): void;
+}
+
+export function LogoGrid({ logos, onPick }: Props) {
+  const [task, setTask] = useState<LogoTask>();
+  const openMenu = useCallback(
+    (logo: Logo) => setTask({ logo, step: 'menu' }),
+    [],
+  );
+  return (
+    <>
+      <Grid
+        items={logos}
+        minCellWidth={MIN_CARD_WIDTH}
+        renderCell={logo => (
+          <LogoCard
+            logo={logo}
+            onPress={onPick ?? openMenu}
+            onMore={openMenu}
+          />
+        )}
+      />
+      {task && <LogoMenu {...task} onChange={setTask} />}
+    </>
+  );
+}
