@@ -9,13 +9,13 @@ const HINT_MS = 4000;
 const EXIT_HINTS = 3;
 
 /** A line over the sign that goes by itself, since the crowd reads it too. */
-export function Hint({ text }: { text: string }) {
+export function Hint({ text, ms = HINT_MS }: { text: string; ms?: number }) {
   const styles = useStyles();
   const [isOver, setIsOver] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsOver(true), HINT_MS);
+    const timer = setTimeout(() => setIsOver(true), ms);
     return () => clearTimeout(timer);
-  }, []);
+  }, [ms]);
   if (isOver) return null;
   return (
     <Text
