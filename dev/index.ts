@@ -2,5 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../App';
 import { webServices } from '../src/platform/web';
+import { pointerMotion } from './pointerMotion';
 
-registerRootComponent(() => createElement(App, { services: webServices }));
+const services = { ...webServices, motion: pointerMotion };
+
+registerRootComponent(() => createElement(App, { services }));

@@ -5,6 +5,7 @@ export const LIMITS = {
   textLength: 500,
   layers: 100,
   undoSteps: 50,
+  wordListWords: 2000,
   guestListRows: 2000,
   guestListBytes: 5 * MEGABYTE,
   logoLinkBytes: 10 * MEGABYTE,

@@ -43,7 +43,12 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
       <Stack.Screen name="QuickEditor" component={QuickEditorScreen} />
-      <Stack.Screen name="CustomEditor" component={CustomEditorScreen} />
+      {/* The swipe back would take a layer that is dragged to the right. */}
+      <Stack.Screen
+        name="CustomEditor"
+        component={CustomEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="LogoPicker" component={LogoPickerScreen} />
       <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
       <Stack.Screen name="AddNames" component={AddNamesScreen} />

@@ -60,3 +60,8 @@ export const drawsName = (sign: Sign): boolean =>
   sign.templateId === 'custom'
     ? sign.layers.some(layer => layer.role === 'name')
     : sign.templateId === 'name' || sign.templateId === 'nameLogo';
+
+export const logoIdsOf = (sign: Sign): string[] => [
+  ...sign.logoIds,
+  ...sign.layers.flatMap(layer => layer.logoId ?? []),
+];

@@ -32,7 +32,9 @@ async function list(folder: string): Promise<string[]> {
 // which takes seconds per megabyte without a JIT.
 export const files: FileStore = {
   async write(path, bytes) {
-    await mkdir(absolute(folderOf(path)));
+    await mkdir(absolute(folderOf(path)), {
+      NSURLIsExcludedFromBackupKey: true,
+    });
     try {
       new File(fileUrl(absolute(path))).write(bytes);
     } catch (error) {

@@ -1,11 +1,6 @@
+import { logoIdsOf } from '../../sign/newSign';
 import type { AnyRecord } from '../../types/records';
-import type { Sign } from '../../types/sign';
 import { keyOf } from './entries';
-
-export const logoIdsOf = (sign: Sign): string[] => [
-  ...sign.logoIds,
-  ...sign.layers.flatMap(layer => layer.logoId ?? []),
-];
 
 /** The keys of the records that this one names. */
 export function referencesOf(record: AnyRecord): string[] {
@@ -45,3 +40,5 @@ export function withoutReferences(
   const signIds = record.signIds.filter(id => !isGone(keyOf('signs', id)));
   return { ...record, signIds };
 }
+
+export { logoIdsOf };
