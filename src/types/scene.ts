@@ -20,6 +20,11 @@ export interface Frame extends Size {
   insets?: Insets;
 }
 
+export interface CappedFrame extends Frame {
+  /** Caps the letters, so that cards on one table look like a set. */
+  maxFontSize?: number;
+}
+
 export interface PathCommand {
   command:
     'moveTo' | 'lineTo' | 'quadraticCurveTo' | 'bezierCurveTo' | 'closePath';
@@ -29,6 +34,7 @@ export interface PathCommand {
 /** One filled outline, in font units with y pointing up. */
 export interface GlyphPart {
   commands: PathCommand[];
+  /** The same outline, in relative commands that start from the origin. */
   svgPath: string;
   /** Set on the layers of a colour emoji; otherwise the text's colour. */
   colour?: string;

@@ -1,0 +1,38 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
+import { fontShelfOf } from '../../services/FontShelf';
+import { fontNeedsOf, type StyledText } from '../../sign/fonts/needs';
+import type { Fonts } from '../../sign/fonts/Typeface';
+import { useServices } from '../common';
+
+interface FontState {
+  /** Set once every font that the texts need is there: often at once. */
+  fonts?: Fonts;
+  /** Set after a failed load. */
+  retry?: () => void;
+}
+
+export function useFonts(texts: StyledText[]): FontState {
+  const shelf = fontShelfOf(useServices());
+  const { faces } = useMemo(
+    () => fontNeedsOf(texts, shelf.language),
+    [texts, shelf],
+  );
+  const awaited = shelf.has(faces) ? '' : faces.join();
+  const [failed, setFailed] = useState<string>();
+  const [, showLoaded] = useReducer(count => count + 1, 0);
+  const load = useEffectEvent(() => shelf.load(faces));
+
+  useEffect(() => {
+    if (!awaited || awaited === failed) return;
+    load().then(showLoaded, () => setFailed(awaited));
+  }, [awaited, failed]);
+
+  if (!awaited) return { fonts: shelf };
+  return awaited === failed ? { retry: () => setFailed(undefined) } : {};
+}

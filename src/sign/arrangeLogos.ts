@@ -1,0 +1,45 @@
+import type { Box } from '../types/scene';
+import { twoRows } from './boxes';
+import { shortSideOf } from './frames';
+
+// Shares of the room's short side.
+const GAP = 0.08;
+const LOGO_SIDE = 0.56;
+
+// The most of the room's length that a logo takes from a name.
+const LOGO_SHARE = 0.26;
+// A wider logo would be a speck beside the name, so it goes above it.
+const WIDEST_BESIDE = 1.5;
+
+/** Gives a logo, `aspect` times as wide as high, its place, and a name the rest. */
+export function logoWithName(room: Box, aspect: number): [Box, Box] {
+  const gap = GAP * shortSideOf(room);
+  // Logos of equal area look equally large, whatever their shapes.
+  const ideal = (LOGO_SIDE * shortSideOf(room)) / Math.sqrt(aspect);
+  if (room.width > room.height && aspect < WIDEST_BESIDE) {
+    const width = Math.min(
+      Math.min(ideal, room.height) * aspect,
+      LOGO_SHARE * room.width,
+    );
+    return [
+      { ...room, width },
+      { ...room, x: room.x + width + gap, width: room.width - width - gap },
+    ];
+  }
+  const height = Math.min(ideal, room.width / aspect, LOGO_SHARE * room.height);
+  return twoRows(room, height, gap, room.height - height - gap);
+}
+
+/** Stacks one or two logos, as large as they can be at equal areas. */
+export function stackLogos(room: Box, aspects: number[]): Box[] {
+  const gap = GAP * shortSideOf(room) * (aspects.length - 1);
+  const weights = aspects.map(aspect => 1 / Math.sqrt(aspect));
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  const [upper = 0, lower = 0] = aspects.map(aspect =>
+    Math.min(
+      (room.height - gap) / total / Math.sqrt(aspect),
+      room.width / aspect,
+    ),
+  );
+  return twoRows(room, upper, gap, lower).slice(0, aspects.length);
+}

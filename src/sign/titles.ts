@@ -1,0 +1,97 @@
+import type { Sign, TitleLang } from '../types/sign';
+
+/** A title before the name is this much of the name's size. */
+export const TITLE_SCALE = 0.6;
+
+export interface TitlePreset {
+  values: string[];
+  position: Sign['titlePosition'];
+}
+
+const withDegrees = (title: string) =>
+  ['', ' Dr.', ' Prof.', ' Prof. Dr.'].map(degree => title + degree);
+
+export const TITLE_PRESETS: Record<
+  Exclude<TitleLang, 'none' | 'custom'>,
+  TitlePreset
+> = {
+  en: {
+    values: ['Mr.', 'Mrs.', 'Ms.', 'Miss', 'Mx.', 'Dr.', 'Prof.', 'Mr. & Mrs.'],
+    position: 'before',
+  },
+  de: {
+    values: [
+      ...withDegrees('Herr'),
+      ...withDegrees('Frau'),
+      'Herr und Frau',
+      'Familie',
+    ],
+    position: 'before',
+  },
+  ja: { values: ['様', 'さん', '先生', '御中', 'ご一行様'], position: 'after' },
+};
+
+/** A text to draw. Whatever lies outside its name is a title. */
+export interface Wording {
+  text: string;
+  nameStart?: number;
+  nameEnd?: number;
+  breakAtHyphen?: boolean;
+}
+
+type Titled = Pick<Sign, 'nameText' | 'titleLang' | 'titleText'> &
+  Partial<Pick<Sign, 'titlePosition'>>;
+
+const WORD = /[^\s.]+\.?\s*/g;
+// Honorifics of these scripts, and a suffix such as ", PhD", take no space.
+const JOINS_DIRECTLY = /^[-,\u3040-\u9fff\uac00-\ud7af]/;
+
+const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
+const bare = (word: string) => word.replace(/[\s.]/g, '').toLowerCase();
+const bareWordsOf = (text: string) => wordsOf(text).map(bare);
+
+const PRESET_WORDS = bareWordsOf(
+  [...TITLE_PRESETS.en.values, ...TITLE_PRESETS.de.values].join(' '),
+);
+
+function titleBefore(title: string, name: string): Wording {
+  const wanted = bareWordsOf(title);
+  const words = wordsOf(name);
+  const count = words.findIndex(
+    word => !wanted.includes(bare(word)) && !PRESET_WORDS.includes(bare(word)),
+  );
+  const carried = count < 0 ? words : words.slice(0, count);
+  const typed = carried.join('');
+  const isCarried = (word: string) => carried.map(bare).includes(word);
+
+  if (!wanted.some(isCarried) || !name.startsWith(typed)) {
+    return { text: `${title} ${name}`, nameStart: title.length + 1 };
+  }
+  if (count < 0) return { text: name };
+  if (wanted.every(isCarried)) return { text: name, nameStart: typed.length };
+  const others = carried.filter(word => !wanted.includes(bare(word)));
+  const merged = `${title} ${others.join('')}`;
+  return { text: merged + name.slice(typed.length), nameStart: merged.length };
+}
+
+function titleAfter(title: string, name: string): Wording {
+  const joint = JOINS_DIRECTLY.test(title) ? '' : ' ';
+  const plain = (text: string) => text.replace(/\./g, '').toLowerCase();
+  return plain(name).endsWith(plain(joint + title))
+    ? { text: name }
+    : { text: name + joint + title, nameEnd: name.length };
+}
+
+/** The name with its title. A title that it already carries isn't repeated. */
+export function titledName(sign: Titled): Wording {
+  const name = sign.nameText.trim();
+  const title = sign.titleText.trim();
+  if (!name || !title || sign.titleLang === 'none') return { text: name };
+  const position =
+    sign.titleLang === 'custom'
+      ? sign.titlePosition
+      : TITLE_PRESETS[sign.titleLang].position;
+  return (position === 'after' ? titleAfter : titleBefore)(title, name);
+}
+
+export const fullName = (sign: Titled): string => titledName(sign).text;
