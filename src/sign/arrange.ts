@@ -20,7 +20,7 @@ interface Slot {
 
 const LOGO_ROLES = ['logo1', 'logo2'] as const;
 // Logos with no name beside them get this much more margin.
-const LOGO_MARGIN = 0.06;
+const LOGO_MARGIN = 0.04;
 
 const layerFor = (
   sign: Sign,

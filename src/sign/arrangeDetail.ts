@@ -15,9 +15,10 @@ export interface Placed {
 const OF_NAME_SIZE = 0.55;
 const OF_LARGEST_SIZE = 0.4;
 const OF_SHORT_SIDE = 0.14;
+const OF_WIDTH = 0.1;
 const OF_HEIGHT = 0.24;
 // The gap above it, in its own ems.
-const GAP = 0.5;
+const GAP = 0.6;
 
 /** The second line's layer, with the height of its ink and the gap above it. */
 export function fitDetail(
@@ -35,6 +36,7 @@ export function fitDetail(
       OF_NAME_SIZE * nameSize,
       OF_LARGEST_SIZE * largestFontOn(frame),
       OF_SHORT_SIDE * shortSideOf(roomOf(frame)),
+      OF_WIDTH * box.width,
     ),
     fonts,
   );

@@ -10,6 +10,10 @@ const LOGO_SIDE = 0.56;
 const LOGO_SHARE = 0.26;
 // A wider logo would be a speck beside the name, so it goes above it.
 const WIDEST_BESIDE = 1.5;
+// The most of the room's width that a logo above the name takes.
+const WIDEST_ABOVE = 0.85;
+// An upright sign has height to spare. This much of it goes above the logo.
+const HEADROOM = 0.18;
 
 /** Gives a logo, `aspect` times as wide as high, its place, and a name the rest. */
 export function logoWithName(room: Box, aspect: number): [Box, Box] {
@@ -26,8 +30,17 @@ export function logoWithName(room: Box, aspect: number): [Box, Box] {
       { ...room, x: room.x + width + gap, width: room.width - width - gap },
     ];
   }
-  const height = Math.min(ideal, room.width / aspect, LOGO_SHARE * room.height);
-  return twoRows(room, height, gap, room.height - height - gap);
+  const height = Math.min(
+    ideal,
+    (WIDEST_ABOVE * room.width) / aspect,
+    LOGO_SHARE * room.height,
+  );
+  const y = room.y + HEADROOM * Math.max(0, room.height - room.width);
+  const below = y + height + gap;
+  return [
+    { ...room, y, height },
+    { ...room, y: below, height: room.y + room.height - below },
+  ];
 }
 
 /** Stacks one or two logos, as large as they can be at equal areas. */

@@ -7,6 +7,8 @@ export interface Outline {
   transform: string;
 }
 
+const tenths = (value: number) => Math.round(value * 10) / 10;
+
 /**
  * Joins glyphs into as few paths as their sizes and colours allow, from back to
  * front: one for a name, and one more for its title.
@@ -15,7 +17,7 @@ export function outlinesOf(glyphs: PlacedGlyph[], colour: string): Outline[] {
   const layers: (Outline & { scale: number })[][] = [];
   for (const { glyph, x, y, size } of glyphs) {
     const scale = size / glyph.unitsPerEm;
-    const move = `M${Math.round(x / scale)} ${Math.round(-y / scale)}`;
+    const move = `M${tenths(x / scale)} ${tenths(-y / scale)}`;
     glyph.parts.forEach(({ svgPath, colour: fill = colour }, depth) => {
       const layer = (layers[depth] ??= []);
       const outline = layer.find(it => it.scale === scale && it.fill === fill);
