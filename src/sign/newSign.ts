@@ -1,4 +1,5 @@
 import { DEFAULT_FONT, type Sign, type SignChanges } from '../types/sign';
+import { startingTitle } from './titleChoice';
 
 const UNTITLED = 'Untitled sign';
 
@@ -54,6 +55,18 @@ export const designOf = (sign: Sign) => ({
 });
 
 export type Design = ReturnType<typeof designOf>;
+
+/** Whether the sign is still exactly what the template picker made. */
+export function isUntouched(sign: Sign): boolean {
+  const fresh = newSign(sign.id, sign.createdAt, {
+    templateId: sign.templateId,
+    madeForDeckId: sign.madeForDeckId,
+    shownAt: sign.shownAt,
+    ...startingTitle(sign.titleLang),
+  });
+  const fields = Object.keys(fresh);
+  return JSON.stringify(sign, fields) === JSON.stringify(fresh, fields);
+}
 
 /** Whether the sign's design has a place for the name. */
 export const drawsName = (sign: Sign): boolean =>

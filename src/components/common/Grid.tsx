@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { FLOATING_CLEARANCE } from './FloatingButton';
@@ -11,6 +11,8 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface Props<Item extends { id: string }> {
   items: readonly Item[];
+  /** Names the search or filter in force. A new one starts from the top. */
+  listing?: string;
   /** The grid has as many columns of this width as fit, and at least two. */
   minCellWidth: number;
   /** Cells are recycled, so a cell keeps no state about its item. */
@@ -24,10 +26,17 @@ export function Grid<Item extends { id: string }>(props: Props<Item>) {
   const room = (size?.width ?? 0) - 2 * EDGE;
   const columns = Math.max(2, Math.floor(room / (props.minCellWidth + GAP)));
   const width = room / columns - GAP;
+  const list = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [props.listing]);
+
   return (
     <View style={styles.fill} onLayout={onLayout}>
       {size && (
         <FlashList
+          ref={list}
           data={props.items}
           numColumns={columns}
           keyExtractor={idOf}

@@ -26,3 +26,4 @@ export * from './Touchable';
 export * from './countOf';
 export * from './useGoBack';
 export * from './useMeasuredSize';
+export * from './useSelectorWhileFocused';

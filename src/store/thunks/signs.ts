@@ -1,10 +1,14 @@
 import { newId, now } from '../../services/ids';
-import { changedSign, newSign } from '../../sign/newSign';
-import type { Sign, SignChanges } from '../../types/sign';
+import { changedSign, isUntouched, newSign } from '../../sign/newSign';
+import { startingTitle } from '../../sign/titleChoice';
+import type { Sign, SignChanges, TemplateId } from '../../types/sign';
 import { recordsEdited } from '../records';
 import { selectDeck } from '../slices/decksSlice';
+import { selectSettings } from '../slices/settingsSlice';
 import { selectSign } from '../slices/signsSlice';
 import type { Thunk } from '../state';
+import { deleteItems } from './deleteItems';
+import { saveNow } from './storage';
 
 /** Adds a sign, at the end of its deck if it is made for one. Returns its id. */
 export const createSign =
@@ -17,6 +21,22 @@ export const createSign =
     ];
     dispatch(recordsEdited({ put: { signs: [sign], decks } }));
     return sign.id;
+  };
+
+export const startSign =
+  (templateId: TemplateId, madeForDeckId: string | null): Thunk<string> =>
+  (dispatch, getState) => {
+    const title = startingTitle(selectSettings(getState()).defaultTitleLang);
+    return dispatch(createSign({ templateId, madeForDeckId, ...title }));
+  };
+
+/** On leaving the editor: saves at once, or drops a sign left untouched. */
+export const closeSign =
+  (id: string): Thunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const sign = selectSign(getState(), id);
+    const isLitter = sign && isUntouched(sign);
+    return dispatch(isLitter ? deleteItems({ signs: [id] }) : saveNow());
   };
 
 const putChanged =
