@@ -1,0 +1,97 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { effectOf, EFFECTS } from '../../play/effects';
+import { useAppDispatch } from '../../store/hooks';
+import { editSign } from '../../store/thunks/signs';
+import { useLayout } from '../../theme';
+import type { Sign } from '../../types/sign';
+import { Button, ChipChoice, Message, Sheet, Text, Touchable } from '../common';
+import { SignPreview } from '../sign';
+import { Confetti } from './Confetti';
+import { useSignEffect } from './useSignEffect';
+
+const OPTIONS = [
+  { value: null, label: 'None' },
+  ...EFFECTS.map(({ id, label }) => ({ value: id, label })),
+];
+
+function EffectChoice({ sign }: { sign: Sign }) {
+  const dispatch = useAppDispatch();
+  const { isShort } = useLayout();
+  const { effect, confetti, fire } = useSignEffect(sign);
+  const [previews, setPreviews] = useState(0);
+  const [wasHeard, setWasHeard] = useState(true);
+
+  // After the render, by when a newly chosen sound is the one that is loading.
+  const preview = useEffectEvent(() => {
+    if (effect) void fire().then(setWasHeard);
+  });
+  useEffect(() => {
+    if (previews > 0) preview();
+  }, [previews]);
+
+  return (
+    <>
+      <Touchable
+        aria-label="Preview effect"
+        style={isShort ? styles.shortPreview : styles.preview}
+        onPress={() => setPreviews(previews + 1)}
+      >
+        <SignPreview sign={sign} placeholder />
+        <Confetti ref={confetti} />
+      </Touchable>
+      <ChipChoice
+        label="Effect"
+        options={OPTIONS}
+        value={effect?.id ?? null}
+        onChange={effectId => {
+          dispatch(editSign(sign.id, { effectId }));
+          setPreviews(previews + 1);
+        }}
+      />
+      <Text variant="caption" tone="muted">
+        {effect
+          ? 'In Display, each tap plays the sound and throws confetti.'
+          : 'Choose a sound to play, with confetti, when the sign is tapped.'}
+      </Text>
+      {effect && !wasHeard && (
+        <Message
+          tone="warning"
+          text="The sound couldn't be played. Confetti will still show."
+        />
+      )}
+    </>
+  );
+}
+
+interface Props {
+  sign: Sign;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EffectPicker({ sign, style }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const isOn = effectOf(sign) !== undefined;
+  return (
+    <>
+      <Button
+        label="Effects"
+        icon={isOn ? 'sparkles' : 'sparkles-outline'}
+        variant={isOn ? 'tinted' : 'secondary'}
+        style={style}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Effects" onClose={() => setIsOpen(false)}>
+          <EffectChoice sign={sign} />
+          <Button label="Done" onPress={() => setIsOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 180 },
+  shortPreview: { height: 110 },
+});
