@@ -1,6 +1,7 @@
 import type { SignFileItems } from '../formats/signFile/contents';
 import { toChange, toEntries } from '../services/library/entries';
-import { logoIdsOf, withoutReferences } from '../services/library/references';
+import { withoutReferences } from '../services/library/references';
+import { logoIdsOf } from '../sign/newSign';
 import { selectDeck, selectDecks } from './slices/decksSlice';
 import { selectLogoFolders } from './slices/logoFoldersSlice';
 import { selectLogos } from './slices/logosSlice';
@@ -25,7 +26,7 @@ function selfContained({ folders, ...put }: SignFileItems): SignFileItems {
 /** One item and what it needs, with no trace of its use on this device. */
 export function selectToShare(state: RootState, { kind, id }: SharedRef) {
   const deck = kind === 'deck' ? selectDeck(state, id) : undefined;
-  const signs = (kind === 'sign' ? [id] : (deck?.signIds ?? []))
+  const signs = [...new Set(kind === 'sign' ? [id] : deck?.signIds)]
     .flatMap(signId => selectSign(state, signId) ?? [])
     .map(sign => ({
       ...sign,
@@ -41,10 +42,12 @@ export function selectToShare(state: RootState, { kind, id }: SharedRef) {
   });
 }
 
+export const selectLibrary = (state: RootState): SignFileItems => ({
+  signs: selectSigns(state),
+  decks: selectDecks(state),
+  logos: selectLogos(state),
+  folders: selectLogoFolders(state).map(folder => folder.name),
+});
+
 export const selectBackUp = (state: RootState) =>
-  selfContained({
-    signs: selectSigns(state),
-    decks: selectDecks(state),
-    logos: selectLogos(state),
-    folders: selectLogoFolders(state).map(folder => folder.name),
-  });
+  selfContained(selectLibrary(state));

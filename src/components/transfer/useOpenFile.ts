@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { documentKind } from '../../formats/documentKind';
+import { imageTypeOf } from '../../formats/image';
 import { checkFileSize, UNREADABLE } from '../../formats/signFile/refusals';
 import type { OutsideFile } from '../../services/filePicker';
 import { newId } from '../../services/ids';
 import { useAppDispatch } from '../../store/hooks';
 import { fileArrived } from '../../store/slices/incomingSlice';
+import { noticeShown } from '../../store/slices/noticeSlice';
+import { importLogo } from '../../store/thunks/logos';
 import { problemShown } from '../../store/thunks/notices';
 import { Refusal } from '../../types/refusal';
 import { useServices } from '../common';
@@ -29,6 +32,10 @@ export function useRouteFiles() {
         const kind = documentKind(bytes);
         const takeImage = focusedImageTaker();
         if (!kind && takeImage) return takeImage(file);
+        if (!kind && imageTypeOf(bytes)) {
+          const { name } = await dispatch(importLogo(file));
+          return dispatch(noticeShown({ text: `Added “${name}” to Logos` }));
+        }
         if (hasOpenedScreen) throw new Refusal(ONE_AT_A_TIME);
         hasOpenedScreen = true;
         const route = kind === 'pdf' ? 'PdfViewer' : 'Import';

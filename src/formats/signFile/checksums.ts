@@ -16,7 +16,7 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   return crc;
 });
 
-export function crc32(bytes: Uint8Array, soFar: number): number {
+export function crc32(bytes: Uint8Array, soFar = 0): number {
   let crc = ~soFar;
   for (let at = 0, end = bytes.length; at < end; at++) {
     crc = (CRC_TABLE[(crc ^ (bytes[at] ?? 0)) & 0xff] ?? 0) ^ (crc >>> 8);

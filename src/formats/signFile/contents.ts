@@ -10,7 +10,8 @@ export interface SignFileItems {
   folders: string[];
 }
 
+export type PackedLogo = Logo & { png: Uint8Array };
+
 export interface SignFileContents extends SignFileItems {
-  /** Each logo's PNG, by the logo's id. */
-  pictures: Map<string, Uint8Array>;
+  logos: PackedLogo[];
 }

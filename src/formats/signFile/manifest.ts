@@ -2,13 +2,13 @@ import { colord, extend } from 'colord';
 import colourNames from 'colord/plugins/names';
 import { z } from 'zod';
 import { LIMITS } from '../../constants/limits';
-import { newSign } from '../../sign/newSign';
+import { logoIdsOf, newSign } from '../../sign/newSign';
 import { deckSchema } from '../../types/deck';
 import { colourField, timeField } from '../../types/fields';
 import { logoSchema } from '../../types/logo';
 import { Refusal } from '../../types/refusal';
 import { layerSchema, signSchema } from '../../types/sign';
-import type { SignFileItems } from './contents';
+import type { SignFileContents, SignFileItems } from './contents';
 import { checkItemCount, NEWER_VERSION } from './refusals';
 
 extend([colourNames]);
@@ -66,6 +66,21 @@ const outlineSchema = z.object({
   folders: z.array(z.string()).default([]),
 });
 
+function checkNamed(items: { id: string }[], named: string[]) {
+  const ids = new Set(items.map(item => item.id));
+  if (ids.size < items.length) throw new Error('Two items share an id');
+  if (!named.every(id => ids.has(id))) throw new Error('An item is missing');
+}
+
+function checkReferences({ signs, decks, logos }: SignFileItems) {
+  checkNamed(logos, signs.flatMap(logoIdsOf));
+  checkNamed(
+    signs,
+    decks.flatMap(deck => deck.signIds),
+  );
+  checkNamed(decks, []);
+}
+
 export function parseManifest(text: string): SignFileItems {
   const json: unknown = JSON.parse(text);
   if (versionSchema.parse(json).version > VERSION) {
@@ -80,15 +95,16 @@ export function parseManifest(text: string): SignFileItems {
     else if (type === 'deck') found.decks.push(data);
     else found.logos.push(data);
   }
+  checkReferences(found);
   return found;
 }
 
-export function printManifest(found: SignFileItems): string {
+export function printManifest(found: SignFileContents): string {
   const { signs, decks, logos, folders } = found;
   const items = [
     ...signs.map(data => ({ type: 'sign', data })),
     ...decks.map(data => ({ type: 'deck', data })),
-    ...logos.map(logo => ({
+    ...logos.map(({ png: _png, ...logo }) => ({
       type: 'logo',
       data: { ...logo, fileUri: logoEntry(logo.id) },
     })),

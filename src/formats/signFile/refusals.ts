@@ -4,6 +4,9 @@ import { Refusal } from '../../types/refusal';
 export const UNREADABLE = "File can't be read.";
 export const NEWER_VERSION = 'Made by a newer version.';
 
+export const damagedLogo = (name: string) =>
+  new Refusal(`The logo “${name}” is damaged. Delete it, then try again.`);
+
 const atMost = (limit: number, message: string) => (amount: number) => {
   if (amount > limit) throw new Refusal(message);
 };

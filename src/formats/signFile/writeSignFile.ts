@@ -1,7 +1,8 @@
 import JSZip from 'jszip';
 import type { SignFileContents } from './contents';
 import { logoEntry, MANIFEST_ENTRY, printManifest } from './manifest';
-import { checkEntrySize, checkFileSize } from './refusals';
+import { checkEntrySize, checkFileSize, damagedLogo } from './refusals';
+import { soundPngSize } from './soundPng';
 
 /** Refuses at the reader's limits, so whatever is written can be opened. */
 export async function writeSignFile(
@@ -21,8 +22,11 @@ export async function writeSignFile(
 
   const manifest = new TextEncoder().encode(printManifest(contents));
   add(MANIFEST_ENTRY, manifest, 'DEFLATE');
-  // A PNG is compressed already.
-  for (const [id, png] of contents.pictures) add(logoEntry(id), png, 'STORE');
+  for (const { id, name, png } of contents.logos) {
+    // A PNG is compressed already.
+    add(logoEntry(id), png, 'STORE');
+    if (!soundPngSize(png)) throw damagedLogo(name);
+  }
 
   const bytes = await zip.generateAsync({ type: 'uint8array' });
   checkFileSize(bytes.length);

@@ -2,8 +2,8 @@ import { Linking, Platform } from 'react-native';
 import type { Incoming } from '../../services/incoming';
 import { copyIn } from './filePicker';
 import { removeIfThere } from './files';
+import { pathOf } from './temporaryFiles';
 
-const FILE_URL = 'file://';
 const INBOX_COPY = /[/-]Inbox\/[^/]+$/;
 
 // The system repeats the launch URL for as long as the app runs.
@@ -11,7 +11,7 @@ let hasAskedForLaunchUrl = false;
 
 /** iOS hands over a copy in the app's Inbox, and never clears it away. */
 async function takeFromInbox(url: string) {
-  const path = decodeURIComponent(url.slice(FILE_URL.length));
+  const path = pathOf(url);
   try {
     return await copyIn(path, path.slice(path.lastIndexOf('/') + 1));
   } finally {
@@ -23,7 +23,7 @@ export const incoming: Incoming = {
   listen(onFiles) {
     function open(url: string | null) {
       const isIos = Platform.OS === 'ios';
-      if (!url?.startsWith(isIos ? FILE_URL : 'content://')) return;
+      if (!url?.startsWith(isIos ? 'file://' : 'content://')) return;
       onFiles(Promise.all([isIos ? takeFromInbox(url) : copyIn(url, '')]));
     }
     if (!hasAskedForLaunchUrl) void Linking.getInitialURL().then(open);

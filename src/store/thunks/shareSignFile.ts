@@ -1,6 +1,9 @@
 import dayjs from 'dayjs';
-import type { SignFileItems } from '../../formats/signFile/contents';
-import { checkFileSize } from '../../formats/signFile/refusals';
+import type {
+  PackedLogo,
+  SignFileItems,
+} from '../../formats/signFile/contents';
+import { checkFileSize, damagedLogo } from '../../formats/signFile/refusals';
 import type { FileStore } from '../../services/files';
 import type { Logo } from '../../types/logo';
 import { Refusal } from '../../types/refusal';
@@ -10,30 +13,27 @@ import { shareExport } from './exports';
 
 const BACK_UP_ID = 'library';
 
-async function readPictures(files: FileStore, logos: Logo[]) {
-  const pictures = new Map<string, Uint8Array>();
+async function withPictures(files: FileStore, logos: Logo[]) {
+  const packed: PackedLogo[] = [];
   let size = 0;
-  for (const { id, name, fileUri } of logos) {
-    const png = await files.read(fileUri).catch((cause: unknown) => {
-      throw new Refusal(
-        `The logo “${name}” can't be read. Delete it, then try again.`,
-        { cause },
-      );
-    });
+  for (const logo of logos) {
+    const png = await files
+      .read(logo.fileUri)
+      .catch(() => Promise.reject(damagedLogo(logo.name)));
     checkFileSize((size += png.length));
-    pictures.set(id, png);
+    packed.push({ ...logo, png });
   }
-  return pictures;
+  return packed;
 }
 
 const share =
   (itemId: string, title: string, items: SignFileItems): Thunk<Promise<void>> =>
   async (dispatch, _, { files }) => {
-    const [{ writeSignFile }, pictures] = await Promise.all([
+    const [{ writeSignFile }, logos] = await Promise.all([
       import('../../formats/signFile'),
-      readPictures(files, items.logos),
+      withPictures(files, items.logos),
     ]);
-    const bytes = await writeSignFile({ ...items, pictures });
+    const bytes = await writeSignFile({ ...items, logos });
     const signIds = items.signs.map(sign => sign.id);
     await dispatch(
       shareExport({ kind: 'gbns', itemId, signIds, title, bytes }),
