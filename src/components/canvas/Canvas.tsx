@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { contain, inset } from '../../sign/boxes';
+import { frameOf } from '../../sign/frames';
+import { asCustom, boxOn, withLayer } from '../../sign/layerEdits';
+import { SPACE } from '../../theme';
+import type { Size } from '../../types/scene';
+import { useMeasuredSize } from '../common';
+import { FontFailure, SceneView, useScene } from '../sign';
+import { Marks } from './Marks';
+import { useLayerDrag } from './useLayerDrag';
+import type { LayerEditor } from './useLayerEditor';
+
+/** Handles on the sign's edge are drawn, and can be grabbed, out here. */
+const MARGIN = SPACE.page;
+
+function Surface({ editor, room }: { editor: LayerEditor; room: Size }) {
+  const { sign, layers } = editor;
+  const frame = frameOf(sign);
+  const canvas = contain(frame, inset({ x: 0, y: 0, ...room }, MARGIN));
+  const { draft, handlers } = useLayerDrag(editor, canvas);
+  const shown = useMemo(
+    () =>
+      draft ? { ...sign, ...asCustom(withLayer(layers, draft.layer)) } : sign,
+    [sign, layers, draft],
+  );
+  const { scene, retry } = useScene(shown, frame, { placeholder: true });
+  const selected = draft?.layer ?? editor.selected;
+  if (retry) return <FontFailure retry={retry} />;
+  return (
+    <View testID="canvas" style={styles.surface} {...handlers}>
+      <View style={styles.drawing}>
+        <View style={{ left: canvas.x, top: canvas.y, width: canvas.width }}>
+          {scene && <SceneView scene={scene} width={canvas.width} />}
+        </View>
+        <Marks
+          room={room}
+          canvas={canvas}
+          selection={selected && boxOn(canvas, selected)}
+          guides={draft?.guides}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function Canvas({ editor }: { editor: LayerEditor }) {
+  const [room, onLayout] = useMeasuredSize();
+  return (
+    <View style={styles.room} onLayout={onLayout}>
+      {room && <Surface editor={editor} room={room} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, marginHorizontal: -MARGIN, marginBottom: -SPACE.s },
+  surface: {
+    ...StyleSheet.absoluteFill,
+    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
+  },
+  // A touch's location is relative to the view it lands on.
+  drawing: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import { backToFront } from '../../sign/layerEdits';
+import { useAppSelector } from '../../store/hooks';
+import { selectLogosById } from '../../store/slices/logosSlice';
+import { Chip, ChipRow } from '../common';
+import { KIND_ICONS, nameOfLayer } from './layerNames';
+import type { LayerEditor } from './useLayerEditor';
+
+/** From front to back, so a new layer's chip is in sight. */
+export function LayerChips({ editor }: { editor: LayerEditor }) {
+  const logos = useAppSelector(selectLogosById);
+  return (
+    <ChipRow label="Layers" scrolls>
+      {backToFront(editor.layers)
+        .reverse()
+        .map(layer => (
+          <Chip
+            key={layer.id}
+            label={nameOfLayer(layer, logos)}
+            icon={KIND_ICONS[layer.kind]}
+            selected={layer === editor.selected}
+            onPress={() => editor.select(layer.id)}
+          />
+        ))}
+      <Chip
+        label="Background"
+        icon="color-fill-outline"
+        selected={!editor.selected}
+        onPress={() => editor.select(undefined)}
+      />
+    </ChipRow>
+  );
+}
