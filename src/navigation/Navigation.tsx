@@ -31,9 +31,9 @@ function useNavigationTheme() {
 
 export function Navigation({ startAtGallery }: { startAtGallery: boolean }) {
   const container = useNavigationContainerRef<RootRoutes>();
-  const [facesCrowd, setFacesCrowd] = useState(true);
-  const noteRoute = () =>
-    setFacesCrowd(isFullScreen(container.getCurrentRoute()?.name ?? ''));
+  const [route, setRoute] = useState<string>();
+  const noteRoute = () => setRoute(container.getCurrentRoute()?.name);
+  const facesCrowd = route === undefined || isFullScreen(route);
   return (
     <NavigationContainer
       ref={container}
@@ -46,7 +46,7 @@ export function Navigation({ startAtGallery }: { startAtGallery: boolean }) {
     >
       <PictureHost />
       <RootStack />
-      <TvHost />
+      <TvHost hidesBar={facesCrowd || route === 'TvRemote'} />
       <IncomingFiles />
       {!facesCrowd && <Notices />}
     </NavigationContainer>
