@@ -46,7 +46,7 @@ export function FolderChips({ folder, onChange }: Props) {
       {folder !== null && (
         <>
           <IconButton
-            label={`More: ${folder} folder`}
+            label={`More for folder ${folder}`}
             icon="ellipsis-horizontal"
             variant="secondary"
             onPress={() => setSheet('menu')}

@@ -32,7 +32,7 @@ export const LogoCard = memo(function LogoCard({
         </View>
       </Touchable>
       <IconButton
-        label={`More: ${logo.name}`}
+        label={`More for ${logo.name}`}
         icon="ellipsis-horizontal"
         style={styles.more}
         onPress={() => onMore(logo)}

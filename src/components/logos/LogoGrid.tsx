@@ -8,11 +8,12 @@ const MIN_CARD_WIDTH = 170;
 
 interface Props {
   logos: Logo[];
+  listing: string;
   /** Without it, a tap opens the logo's menu. */
   onPick?(logo: Logo): void;
 }
 
-export function LogoGrid({ logos, onPick }: Props) {
+export function LogoGrid({ logos, listing, onPick }: Props) {
   const [task, setTask] = useState<LogoTask>();
   const openMenu = useCallback(
     (logo: Logo) => setTask({ logo, step: 'menu' }),
@@ -22,6 +23,7 @@ export function LogoGrid({ logos, onPick }: Props) {
     <>
       <Grid
         items={logos}
+        listing={listing}
         minCellWidth={MIN_CARD_WIDTH}
         renderCell={logo => (
           <LogoCard

@@ -21,7 +21,7 @@ interface Props {
 
 export function LogoLibrary({ onPick }: Props) {
   const dispatch = useAppDispatch();
-  const { logos, isLibraryEmpty, query, setQuery, folder, setFolder } =
+  const { logos, listing, isLibraryEmpty, query, setQuery, folder, setFolder } =
     useLogoFilter();
   const [sheet, setSheet] = useState<'sources' | 'link'>();
   const openSources = () => setSheet('sources');
@@ -56,7 +56,7 @@ export function LogoLibrary({ onPick }: Props) {
       </View>
       {logos.length > 0 ? (
         <>
-          <LogoGrid logos={logos} onPick={onPick} />
+          <LogoGrid logos={logos} listing={listing} onPick={onPick} />
           <FloatingButton label="Import" icon="add" onPress={openSources} />
         </>
       ) : (

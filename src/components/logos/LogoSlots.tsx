@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { logoIdsOf } from '../../services/library/references';
+import { logoSlotCount } from '../../sign/templates';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLogo } from '../../store/slices/logosSlice';
 import { editSign } from '../../store/thunks/signs';
-import { logoIdsOf } from '../../services/library/references';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme';
 import type { Sign } from '../../types/sign';
 import {
@@ -16,14 +17,6 @@ import {
   Touchable,
 } from '../common';
 import { LogoTile } from './LogoTile';
-
-const TEMPLATE_SLOTS = { name: 0, logo: 1, nameLogo: 1, twoLogos: 2 };
-
-function logoSlotCount({ templateId, layers }: Sign) {
-  if (templateId !== 'custom') return TEMPLATE_SLOTS[templateId];
-  const roles = layers.map(layer => layer.role);
-  return roles.includes('logo2') ? 2 : Number(roles.includes('logo1'));
-}
 
 function LogoSlot({ sign, slot }: { sign: Sign; slot: number }) {
   const dispatch = useAppDispatch();

@@ -20,5 +20,7 @@ export function useLogoFilter() {
   }, [all, folder, query]);
 
   const isLibraryEmpty = all.length === 0 && folders.length === 0;
-  return { logos, isLibraryEmpty, query, setQuery, folder, setFolder };
+  // A new logo comes first, so the grid returns to the top for it too.
+  const listing = [query, folder, all[0]?.id].join('\n');
+  return { logos, listing, isLibraryEmpty, query, setQuery, folder, setFolder };
 }

@@ -20,7 +20,7 @@ async function rasterToPng(blob: Blob, fit: Fit) {
 /** Left to the browser, a view box's proportions are rounded at 300 px. */
 async function withFullSize(blob: Blob, fit: Fit) {
   const type = 'image/svg+xml';
-  const svg = new DOMParser().parseFromString(await blob.text(), type);
+  const svg = new DOMParser().parseFromString((await blob.text()).trim(), type);
   const root = svg.documentElement;
   if (!(root instanceof SVGSVGElement) || svg.querySelector('parsererror')) {
     throw new Error('The SVG is not well formed.');

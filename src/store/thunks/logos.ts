@@ -56,9 +56,8 @@ export const editLogo =
 
 /** Slots fill from the first, so a sign's list of logos has no gaps. */
 export const fillLogoSlot =
-  (signId: string, slot: number, logoId: string): Thunk =>
+  (signId: string, slot: 0 | 1, logoId: string): Thunk =>
   (dispatch, getState) => {
-    const [first, second] = selectSign(getState(), signId)?.logoIds ?? [];
-    const slots = slot === 0 ? [logoId, second] : [first, logoId];
-    dispatch(editSign(signId, { logoIds: slots.flatMap(id => id ?? []) }));
+    const filled = selectSign(getState(), signId)?.logoIds ?? [];
+    dispatch(editSign(signId, { logoIds: filled.toSpliced(slot, 1, logoId) }));
   };
