@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   '@shopify',
   '@dr.pogodin',
   'fontkit',
+  'dfa',
   'restructure',
   'unicode-',
   '@swc/helpers',
