@@ -38,6 +38,8 @@ const phone = os => ({
 const node = {
   ...shared,
   displayName: 'node',
+  // fontkit's Node build finds its tables through import.meta, which Jest lacks.
+  testEnvironmentOptions: { customExportConditions: [] },
   testMatch: ['<rootDir>/test/node/**/*.test.ts'],
 };
 
