@@ -8,7 +8,7 @@ export const anyOf = (words: string): string =>
 
 const EMAIL = /[^\s<>()@,;]+@[^\s<>()@,;]+\.[a-z]{2,}/.source;
 const PHONE = /\+?\(?\d(?:[ ()./-]{0,2}\d){6,}/.source;
-const CONTACT = new RegExp(`${EMAIL}|${PHONE}|https?://|www\\.`, 'i');
+const CONTACT = new RegExp(`\\S@\\S+\\.\\S|${PHONE}|https?://|www\\.`, 'i');
 const TRAILING_CONTACT = new RegExp(
   `(?:[ ,;:–-]+[<(]?|[<(])(?:${EMAIL}|${PHONE}).*`,
   'i',
@@ -38,13 +38,14 @@ const WORK_WORD = new RegExp(
 
 const NOTHING = /^(?:[-–—?]+|#?n\/a|#[a-z]+[!?]|tb[acd])$/i;
 const EAST_ASIAN = /^[\p{sc=Han}\p{sc=Hangul}\u3040-\u30ff]/u;
+const LIST_LETTER = /^\(?[a-z][.)]?$/;
 const LETTER = /\p{L}|\p{Extended_Pictographic}/u;
 
 /** `coded` is words with digits among them: a street, a flight, a seat. */
 export function kindOf(cell: string) {
   if (!fitsTextLimit(cell)) return 'prose';
   if (CONTACT.test(cell)) return 'contact';
-  if (!LETTER.test(cell)) return 'number';
+  if (!LETTER.test(cell) || LIST_LETTER.test(cell)) return 'number';
   if (/[0-9０-９]/.test(cell)) return 'coded';
   return COURTESY_TITLE.test(cell) ? 'title' : 'words';
 }

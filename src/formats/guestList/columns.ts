@@ -41,7 +41,9 @@ export function describeColumns(rows: Row[], header?: Header): Column[] {
       at,
       label: headings?.[at] || (cells[0] ?? ''),
       heading: headingOf(headings?.[at] ?? ''),
-      sample: cells.slice(0, SAMPLE_SIZE).filter(cell => !standsForNothing(cell)),
+      sample: cells
+        .slice(0, SAMPLE_SIZE)
+        .filter(cell => !standsForNothing(cell)),
       filled: cells.length / body.length,
     };
   }).filter(column => column.sample.length > 0);
@@ -50,14 +52,18 @@ export function describeColumns(rows: Row[], header?: Header): Column[] {
 const shareOfKind = (column: Column, ...kinds: ReturnType<typeof kindOf>[]) =>
   shareOf(column.sample, cell => kinds.includes(kindOf(withoutContact(cell))));
 
+const mayBeShown = (column: Column) =>
+  shareOfKind(column, 'contact', 'number') <= 0.5;
 const holdsTitles = (column: Column) => shareOfKind(column, 'title') > 0.5;
 const places = (...columns: (Column | undefined)[]) =>
   columns.flatMap(column => column?.at ?? []);
 
 function byHeadings(all: Column[]): Columns {
-  const columns = all.filter(one => shareOfKind(one, 'contact', 'number') <= 0.5);
+  const columns = all.filter(mayBeShown);
   const find = (...headings: Heading[]) =>
-    headings.flatMap(heading => columns.filter(one => one.heading === heading))[0];
+    headings.flatMap(heading =>
+      columns.filter(one => one.heading === heading),
+    )[0];
   const whole = find('name');
   const first = find('first', 'maybeFirst');
   const last = find('last', 'maybeLast');
@@ -65,15 +71,19 @@ function byHeadings(all: Column[]): Columns {
   const half = first ?? last;
   const isWhole =
     !half ||
+    !!find('full') ||
     shareOf(half.sample, part =>
       whole?.sample.some(name => name !== part && name.includes(part)),
     ) > 0.8;
-  const given = isWhole ? find('name', 'guest') : (first ?? whole);
+  const given = isWhole ? find('full', 'name', 'guest') : (first ?? whole);
   const family = isWhole ? undefined : (last ?? whole);
 
   const title = find('title');
   const isCourtesy = title && holdsTitles(title);
-  const work = places(isCourtesy ? find('job') : find('job', 'title'), find('company'));
+  const work = places(
+    isCourtesy ? find('job') : find('job', 'title'),
+    find('company'),
+  );
   const details = [places(find('detail')), work, places(find('group'))];
   return {
     title: places(find('salutation'), isCourtesy ? title : undefined),
@@ -91,7 +101,8 @@ const likenessToNames = ({ sample, filled }: Column) =>
   2 * shareOf(sample, isAboutWork);
 
 const holdsHalfNames = ({ sample, filled }: Column) =>
-  filled > 0.7 && shareOf(sample, cell => isOneName(cell) && !isAboutWork(cell)) > 0.5;
+  filled > 0.7 &&
+  shareOf(sample, cell => isOneName(cell) && !isAboutWork(cell)) > 0.5;
 
 /** The column of names, or those of first and last names. */
 function nameColumns(columns: Column[]): Column[] {
@@ -107,7 +118,7 @@ function nameColumns(columns: Column[]): Column[] {
 function byContent(all: Column[]): Columns {
   const wordy = all.filter(
     column =>
-      shareOfKind(column, 'words') > 0.6 &&
+      shareOfKind(column, 'words') >= 0.5 &&
       !column.sample.every(cell => ANSWER.test(cell)),
   );
   const [name, lastName] = nameColumns(wordy);
@@ -115,11 +126,12 @@ function byContent(all: Column[]): Columns {
     column =>
       column !== name &&
       column !== lastName &&
+      shareOfKind(column, 'words') > 0.6 &&
       !column.sample.some(cell => kindOf(cell) === 'contact'),
   );
   return {
-    title: places(...all.filter(holdsTitles)),
-    name: places(name ?? (all.length === 1 ? all[0] : undefined)),
+    title: name ? places(...all.filter(holdsTitles)) : [],
+    name: places(name ?? all.find(mayBeShown)),
     lastName: places(lastName),
     detail: places(detail),
   };
@@ -127,11 +139,9 @@ function byContent(all: Column[]): Columns {
 
 /** A column under a heading we don't know may be private, so it only ever gives names. */
 export function guessColumns(columns: Column[], header?: Header): Columns {
-  if (!columns.some(column => column.heading) && !header?.isCertain) {
-    return byContent(columns);
-  }
   const headed = byHeadings(columns);
   if (headed.name.length + headed.lastName.length > 0) return headed;
+  if (!header?.isCertain) return byContent(columns);
   const { name, lastName } = byContent(columns.filter(one => !one.heading));
   return name.length > 0
     ? { ...headed, name, lastName }

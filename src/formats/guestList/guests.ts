@@ -12,12 +12,7 @@ import type { Header } from './headings';
 
 /** Why a row may not be a guest. Such a row is shown, and left to the user. */
 export type Doubt =
-  | 'tooLong'
-  | 'heading'
-  | 'aboveHeadings'
-  | 'noName'
-  | 'notAName'
-  | 'openQuote';
+  'tooLong' | 'heading' | 'aboveHeadings' | 'noName' | 'notAName' | 'openQuote';
 
 export interface Guest {
   /** Its place among the list's rows. */
@@ -28,9 +23,13 @@ export interface Guest {
   doubt?: Doubt;
 }
 
-// A comment, the name of a group, or the sum at the foot of a sheet.
-const REMARK =
-  /^(#|\/\/)|[:：]$|^((grand |sub)?total|summe|gesamt|合計)([\s:：]+(\w+:? )?\d.*)?$|^\(?\d+ (rows|records|guests)\b/i;
+// A comment, a caption, the list's own title, or the sum at its foot.
+const REMARKS = [
+  /^(#|\/\/)|[:：]$/,
+  /\b(guest ?list|guests|attendees|participants|speakers|report)\b|(gäste|teilnehmer)liste|名簿|一覧/i,
+  /^(generated|exported|printed|updated|created)\b/i,
+  /^((grand |sub)?total|summe|gesamt|合計)([\s:：]+\d.*)?$/i,
+];
 
 /** East Asian names put the family first, and the company before the post. */
 function inReadingOrder(parts: string[]): string[] {
@@ -54,7 +53,7 @@ function readRow(row: Row, columns: Columns) {
 function doubtAbout(name: string, detail: string): Doubt | undefined {
   if (name === '') return 'noName';
   if (hasOpenQuote(name) || hasOpenQuote(detail)) return 'openQuote';
-  if (REMARK.test(name)) return 'heading';
+  if (REMARKS.some(remark => remark.test(name))) return 'heading';
   return ['contact', 'number'].includes(kindOf(name)) ? 'notAName' : undefined;
 }
 

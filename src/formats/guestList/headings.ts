@@ -18,8 +18,9 @@ const WORDS = {
   middle: 'middle(names?|initial) zweitervorname namenszusatz',
   last: `${WHOSE}(last|family|sur)names? lname (nach|familien|zu)name 姓 氏 名字 苗字`,
   suffix: '(name)?suffix',
-  name: `${WHOSE}(full|display|badge|firstandlast)?name[ns]? name(of|des|der)${GUEST}(es|s)?
-    (vollständiger|voller)name vor(name)?(und)?nachname ご?氏名 お?名前 姓名 ご?芳名 ${GUEST}氏?名`,
+  full: `${WHOSE}(full|display|badge|firstandlast)names? (vollständiger|voller)name
+    vor(name)?(und)?nachname ご?氏名 姓名 ご?芳名`,
+  name: `${WHOSE}name[ns]? name(of|des|der)${GUEST}(es|s)? お?名前 ${GUEST}氏?名`,
   guest: `${GUEST}(list|liste|名簿|一覧|リスト)? who wer 名簿`,
   maybeFirst: 'first given',
   maybeLast: 'last family',
@@ -29,7 +30,8 @@ const WORDS = {
   company: `(company|organi[sz]ation|business)(name)? org affiliation employer institution
     firma firmenname unternehmen (会社|企業|団体|組織|御?社|貴社)名? ご?所属先? 勤務先`,
   job: 'job(title)? position role designation funktion rolle beruf 役職名? 肩書き?',
-  group: 'department team abteilung 部署名? flight(no|number)? flug(nr|nummer)? 便名',
+  group:
+    'department team abteilung 部署名? flight(no|number)? flug(nr|nummer)? 便名',
   other: `e?mail(address|adresse)? (tele|mobile|cell)?phone(number)? tel mobile address street
     city country id no nr number table seat room date time notes? comments? status rsvp
     telefon(nummer)? handy adresse anschrift stra(ss|ß)e plz ort land tisch datum bemerkung(en)?
@@ -51,7 +53,8 @@ const match = (text: string) => {
 export function headingOf(cell: string): Heading | undefined {
   if (cell.length > LONGEST_HEADING) return undefined;
   const text = cell.normalize('NFKC').toLowerCase();
-  return match(text) ?? match(text.replace(/\(.*\)/, ''));
+  // "Name (required)" and "Name / 氏名" go by their first part.
+  return match(text) ?? match(text.replace(/[(/].*/, ''));
 }
 
 export interface Header {
@@ -60,25 +63,27 @@ export interface Header {
   isCertain: boolean;
 }
 
-const NAMING: (Heading | undefined)[] = ['name', 'first', 'last'];
+const NAMING: Heading[] = ['full', 'name', 'first', 'last'];
 const isData = (cell = '') =>
   cell !== '' && ['contact', 'number'].includes(kindOf(cell));
 
-function isSurelyHeader(row: Row): boolean {
+/** How many headings the row has, or 0 if it might be anything but a header. */
+function headingCount(row: Row, at: number, rows: Row[]): number {
   const cells = row.filter(Boolean);
-  if (cells.some(cell => kindOf(cell) === 'contact')) return false;
-  const headings = cells.map(headingOf);
-  return (
-    headings.some(heading => NAMING.includes(heading)) ||
-    (cells.length > 1 &&
-      headings.every(Boolean) &&
-      headings.some(heading => heading !== 'guest'))
-  );
+  if (cells.some(cell => kindOf(cell) === 'contact')) return 0;
+  const headings = cells.flatMap(cell => headingOf(cell) ?? []);
+  const opensTable =
+    cells.length > 1 &&
+    headings.length === cells.length &&
+    rows.slice(0, at).every(above => above.length < row.length);
+  const isHeader = opensTable || headings.some(one => NAMING.includes(one));
+  return isHeader ? headings.length : 0;
 }
 
-/** A word we know, or a word over a column of numbers or addresses. */
+/** Words we know that don't recur, or a word over numbers or addresses. */
 const mayBeHeader = (row: Row, below: Row[]) =>
   !row.some(isData) &&
+  !below.some(next => next.some((cell, at) => cell && cell === row[at])) &&
   (shareOf(row, headingOf) > 0.5 ||
     row.some(
       (cell, at) => cell && shareOf(below, next => isData(next[at])) > 0.7,
@@ -86,8 +91,9 @@ const mayBeHeader = (row: Row, below: Row[]) =>
 
 export function findHeader(rows: Row[]): Header | undefined {
   const top = rows.slice(0, HEADER_DEPTH);
-  const certain = top.findIndex(isSurelyHeader);
-  if (certain >= 0) return { at: certain, isCertain: true };
+  const counts = top.map(headingCount);
+  const most = Math.max(...counts);
+  if (most > 0) return { at: counts.indexOf(most), isCertain: true };
   const [first = [], ...below] = top;
   return mayBeHeader(first, below) ? { at: 0, isCertain: false } : undefined;
 }

@@ -2,12 +2,17 @@ import { hasOpenQuote } from './cells';
 
 const LINE_ENDS = /[\n\r\v\f\x1a\x85\u2028\u2029]+/;
 
+const CODE_FENCE = /^```.*/gm;
+
+// Web pages and mail programs put these where plain spaces were typed.
+const NO_BREAK_SPACE = /[\xa0\u202f]/g;
+
 // Anything but separators, the rules of a drawn table and invisible marks.
 const CONTENT = /[^\s,;|:"=_*+\-–—\u200b-\u200f]/;
 
 // A marker before a tab is a cell, and cutting it would shift the columns.
 const BULLET =
-  /^ *(?:(?:[-*+–—>]|\[[ x]?\])[ \xa0]+|[•◦▪‣·●○■□☐☑✓✔・\uf0b7][ \xa0]*|-(?=\p{L})){1,3}/iu;
+  /^ *(?:(?:[-*+–—>]|\[[ x]?\]) +|[•◦▪‣·●○■□☐☑✓✔・\uf0b7] *|-(?=\p{L})){1,3}/iu;
 const NUMBER =
   /^ *(?:[(（#]?([0-9０-９]{1,4})(?:[.):．）、]{1,2} *|(?: [-–])? +)|([①-⑳]) *|\(?([a-z])[.)] +)(?=[^\s\d,;|])/;
 
@@ -31,6 +36,8 @@ function isNumbered(lines: string[]): boolean {
 export const linesOf = (text: string): string[] =>
   text
     .replaceAll('\ufeff', '')
+    .replace(NO_BREAK_SPACE, ' ')
+    .replace(CODE_FENCE, '')
     .split(LINE_ENDS)
     .filter(line => CONTENT.test(line) || hasOpenQuote(line));
 

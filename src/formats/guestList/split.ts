@@ -45,9 +45,8 @@ function mendCommas(row: Row, usualWidth: number): Row {
   return cells;
 }
 
-/** Web pages and mail programs put no-break spaces where plain ones were typed. */
 function tidy(row: Row): Row {
-  const cells = row.map(cell => cell.trim().replace(/[\n\t\xa0]+/g, ' '));
+  const cells = row.map(cell => cell.trim().replace(/[\n\t]+/g, ' '));
   while (cells.at(-1) === '') cells.pop();
   return cells;
 }

@@ -22,15 +22,20 @@ const TOO_MANY_COLUMNS = `That list has over ${MOST_COLUMNS} columns. Put each g
 
 const EXCEL_HINT = /^"?sep=(.)"?[,;\t ]*$/i;
 
-export interface Table {
+interface Cut {
   separator: Separator;
   rows: Row[];
+}
+
+export interface Table extends Cut {
+  /** The separators that the list might be using. */
+  choices: Separator[];
 }
 
 const isSplit = (row: Row) => row.filter(Boolean).length > 1;
 const isTooWide = (row: Row) => row.length > MOST_COLUMNS;
 
-function hasHeadings({ rows }: Table): boolean {
+function hasHeadings({ rows }: Cut): boolean {
   const header = rows.some(isTooWide) ? undefined : findHeader(rows);
   return !!header?.isCertain && isSplit(rows[header.at] ?? []);
 }
@@ -41,41 +46,47 @@ const isInvertedName = ([last = '', first = '', ...more]: Row) =>
   [last, first].every(cell => kindOf(cell) === 'words') &&
   isOneName(last);
 
+/** People type a space after a comma or semicolon. Programs don't. */
+function isMachineMade(text: string, mark: string): boolean {
+  const afterMarks = text
+    .replace(/"[^"]*"/g, '_')
+    .split(mark, MOST_ROWS)
+    .slice(1);
+  return shareOf(afterMarks, after => !after.startsWith(' ')) >= 0.5;
+}
+
 /** Whether the separator parts columns, and isn't just punctuation in a name. */
-function partsColumns({ separator, rows }: Table, text: string): boolean {
+function partsColumns({ separator, rows }: Cut, text: string): boolean {
   const parted = rows.filter(isSplit);
   if (separator === 'tab' || separator === 'bar') return parted.length > 0;
-  // People type a space after a comma or semicolon. Programs don't.
-  const unquoted = text.replace(/"[^"]*"/g, '_');
-  if (separator === 'semicolon' && /;(?! )/.test(unquoted)) return true;
-  if (separator === 'comma' && /,(?! )/.test(unquoted)) return true;
+  if (separator === 'semicolon' && isMachineMade(text, ';')) return true;
+  if (separator === 'comma' && isMachineMade(text, ',')) return true;
   return (
     parted.length >= rows.length / 2 && shareOf(parted, isInvertedName) < 0.5
   );
 }
 
-function guessTable(text: string, tableAt: (separator: Separator) => Table) {
-  const tables = separatorsIn(text).map(tableAt);
+function likeliest(cuts: Cut[], text: string): Cut | undefined {
   // Cells copied from a spreadsheet hold every other separator unquoted.
-  const reach = ({ separator, rows }: Table) =>
+  const reach = ({ separator, rows }: Cut) =>
     separator === 'tab' ? 1 : shareOf(rows, isSplit);
   return (
-    tables.find(hasHeadings) ??
-    tables
-      .filter(table => partsColumns(table, text))
-      .sort((a, b) => reach(b) - reach(a))[0] ??
-    tableAt('none')
+    cuts.find(hasHeadings) ??
+    cuts
+      .filter(cut => partsColumns(cut, text))
+      .sort((a, b) => reach(b) - reach(a))[0]
   );
 }
 
 /** "Ana Silva, Ben Okoro, Cho Min", or the recipients of a mail. */
-function isRunOfNames(row: Row): boolean {
+function isRunOfNames(row: Row, text: string): boolean {
   const names = row.map(withoutContact);
   if (names.every((name, at) => name !== row[at])) return true;
+  const isTyped = text.includes(', ') && names.every(isOneName);
   return (
     names.length > 2 &&
     names.every(name => kindOf(name) === 'words' && !isAboutWork(name)) &&
-    (names.length > 4 || new Set(names.map(isOneName)).size === 1) &&
+    (names.length > 4 || !names.some(isOneName) || isTyped) &&
     !findHeader([row])
   );
 }
@@ -86,19 +97,28 @@ export function readTable(source: string, separator?: Separator): Table {
   if (lines.length > MOST_LINES) throw new Refusal(TOO_MANY_ROWS);
   const hint = EXCEL_HINT.exec(lines[0] ?? '');
   const text = withoutListMarkers(lines.slice(hint ? 1 : 0)).join('\n');
-  const tableAt = (at: Separator) => ({
+  const cutAt = (at: Separator) => ({
     separator: at,
     rows: split(text, at, MOST_ROWS + 1),
   });
-  const [hinted] = hint?.[1] && text.includes(hint[1]) ? separatorsIn(hint[1]) : [];
-  const known = separator ?? hinted;
-  const table = known ? tableAt(known) : guessTable(text, tableAt);
+  const found = separatorsIn(text);
+  const choices: Separator[] = [...found, 'none'];
+  const known = [separator, ...separatorsIn(hint?.[1] ?? '')].find(
+    asked => asked && choices.includes(asked),
+  );
+  const cut = known
+    ? cutAt(known)
+    : (likeliest(found.map(cutAt), text) ?? cutAt('none'));
+  const table = {
+    ...cut,
+    choices: !separator && hasHeadings(cut) ? [] : choices,
+  };
 
   const [first = [], ...others] = table.rows;
   if (Math.max(table.rows.length, first.length) > MOST_ROWS) {
     throw new Refusal(TOO_MANY_ROWS);
   }
-  if (others.length === 0 && isRunOfNames(first)) {
+  if (others.length === 0 && isRunOfNames(first, text)) {
     return { ...table, rows: first.map(name => [name]) };
   }
   if (table.rows.some(isTooWide)) throw new Refusal(TOO_MANY_COLUMNS);

@@ -11,10 +11,6 @@ import { findHeader, type Header } from './headings';
 import type { Separator } from './split';
 import { readTable, TOO_MANY_ROWS, type Table } from './table';
 
-export type { Columns, Separator };
-export { checkSize, decode } from './decode';
-export { guestsOf, type Doubt, type Guest } from './guests';
-
 export interface GuestList extends Table {
   header?: Header;
   columns: Column[];
