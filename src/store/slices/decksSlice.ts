@@ -9,6 +9,11 @@ export const {
   selectEntities: selectDecksById,
 } = recordTable('decks');
 
+export const selectDeckSigns = createSelector(
+  [selectDeck, selectSignsById],
+  (deck, signs) => deck?.signIds.flatMap(id => signs[id] ?? []) ?? [],
+);
+
 /** The signs that are still in the deck they were made for. */
 export const selectFoldedSignIds = createSelector(
   [selectDecks, selectSignsById],
