@@ -9,25 +9,11 @@ import { SPACE } from '../../theme';
 import { Busy } from '../common';
 import { Hint } from '../display/Hint';
 import type { StageFrame } from '../display/turning';
-import { useKeys } from '../display/useKeys';
+import { usePageKeys } from './usePageKeys';
 import { usePaging } from './usePaging';
 import { useSwipe } from './useSwipe';
 
 const INDICATOR_MS = 2000;
-
-// Presentation clickers send Page Up and Page Down.
-const KEY_STEPS: Record<string, number> = {
-  ArrowRight: 1,
-  ArrowDown: 1,
-  PageDown: 1,
-  ' ': 1,
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  PageUp: -1,
-  'Shift+ ': -1,
-  Home: -Infinity,
-  End: Infinity,
-};
 
 interface Props {
   count: number;
@@ -84,11 +70,7 @@ export function Pager({
   const { gesture, position } = useSwipe(paging, frame.width, isTurned);
   const place = `${shown + 1} / ${count}`;
 
-  useKeys(key => {
-    const step = KEY_STEPS[key];
-    if (step) turnBy(step);
-    return !!step;
-  });
+  usePageKeys(turnBy);
 
   return (
     <GestureDetector gesture={gesture}>
