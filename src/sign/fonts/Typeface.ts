@@ -39,7 +39,7 @@ export interface Fonts {
 export class Typeface {
   private readonly font: Font;
   private readonly words = new RecentCache<Shaped>(1000);
-  private readonly glyphs = new RecentCache<Glyph>(1000);
+  private readonly glyphs: Record<number, Glyph> = {};
 
   constructor(
     private readonly face: Face,
@@ -53,7 +53,9 @@ export class Typeface {
   }
 
   private layOut(text: string, direction: string): Shaped {
-    const run = this.font.layout(text, [], null, null, direction);
+    // Inter's alternates would turn "->" into an arrow and the x of 4x4 into ×.
+    const features = this.face.startsWith('Inter') ? { calt: false } : [];
+    const run = this.font.layout(text, features, null, null, direction);
     const em = this.font.unitsPerEm;
     const shaped: Shaped = { ...emptyExtent(), glyphs: [] };
     run.glyphs.forEach((source, index) => {
@@ -82,9 +84,11 @@ export class Typeface {
   }
 
   private glyphFor(source: FontGlyph): Glyph {
-    const key = `${this.face} ${source.id}`;
-    return this.glyphs.get(key, () =>
-      readGlyph(source, key, this.font.unitsPerEm),
-    );
+    const { id } = source;
+    return (this.glyphs[id] ??= readGlyph(
+      source,
+      `${this.face} ${id}`,
+      this.font.unitsPerEm,
+    ));
   }
 }

@@ -1,6 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import {
-  EMOJI_FONT,
   FALLBACK_FONTS,
   HAN_FONTS,
   pickedFamily,
@@ -8,6 +7,7 @@ import {
 } from '../families';
 import { RecentCache } from '../RecentCache';
 import { covers } from './coverage';
+import { matchCharacter, type Match } from './matchCharacter';
 
 /** What a reader takes for one character, with the font that draws it. */
 export interface Cluster {
@@ -20,23 +20,24 @@ export interface Cluster {
   isMissing?: boolean;
 }
 
+// Latin with no combining marks, where each code unit is a character.
 const PLAIN = /^[ -~\u00c0-\u024f]*$/;
-const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
-const PICTURE =
-  /^\p{Emoji_Presentation}(?!\ufe0e)|^\p{Emoji}(?:\ufe0f|\u20e3)/u;
-const BARE_KEYCAP = /^[\d#*]\ufe0f$/;
 const HAN = /\p{Script=Han}/gu;
 const ALPHABETS = [/\p{Script=Greek}/gu, /\p{Script=Cyrillic}/gu];
 
+const distinct = (characters: Iterable<string> | null) =>
+  [...new Set(characters)].join('');
+
 const lettersOf = (text: string, script: RegExp) =>
-  text.match(script)?.join('') ?? '';
+  distinct(text.match(script));
 
 /** Han characters share one face where one has them all. */
 function hanFontsFor(text: string, language: string | null): Family[] {
   const [japanese, chinese, korean] = HAN_FONTS;
   const order = language === 'zh' ? [chinese, japanese, korean] : HAN_FONTS;
   const han = lettersOf(text, HAN);
-  return [...order.filter(family => covers(family, han)), ...order];
+  const shared = order.find(family => covers(family, han));
+  return shared ? [shared, ...order] : [...order];
 }
 
 /** A font with π and μ alone must not supply two letters of a Greek name. */
@@ -45,33 +46,8 @@ const lettersBeyond = (family: Family, text: string) =>
     .filter(letters => !covers(family, letters))
     .join('');
 
-function clusterOf(typed: string, order: Family[]) {
-  const text = typed
-    .replace(/\p{White_Space}+/u, ' ')
-    .replace(/[\u2010\u2011]/, '-');
-  const visible = text.replace(INVISIBLE, '');
-  const fontWith = (characters: string) =>
-    order.find(family => covers(family, characters));
-
-  if (visible.trim() === '') return { text: visible, family: order[0] };
-  if (
-    PICTURE.test(text) &&
-    !BARE_KEYCAP.test(text) &&
-    covers(EMOJI_FONT, visible)
-  ) {
-    // The emoji font spells its sequences without U+FE0F.
-    return { text: text.replace(/\ufe0f/g, ''), family: EMOJI_FONT } as const;
-  }
-  // A lone character is never composed: that would change some name kanji.
-  const composed =
-    Array.from(visible).length > 1 && text === visible
-      ? text.normalize()
-      : text;
-  const family = composed === text ? undefined : fontWith(composed);
-  return family
-    ? { text: composed, family }
-    : { text, family: fontWith(visible) };
-}
+const recentCharacters = new RecentCache<Match>(2000);
+const recentTexts = new RecentCache<Cluster[]>(100);
 
 function split(
   text: string,
@@ -79,31 +55,29 @@ function split(
   language: string | null,
   whole: string,
 ) {
-  const fallbacks = [...FALLBACK_FONTS, ...hanFontsFor(whole, language)];
-  const order = [picked, ...fallbacks];
+  const hanFonts = hanFontsFor(whole, language);
   const beyond = lettersBeyond(picked, whole);
   const clusters: Cluster[] = [];
   let start = 0;
   for (const typed of splitGraphemes(text)) {
-    const found = clusterOf(
-      typed,
-      beyond.includes(typed.charAt(0)) ? fallbacks : order,
+    const first = beyond.includes(typed.charAt(0)) ? 'Noto Sans' : picked;
+    const { drawn, family } = recentCharacters.get(
+      `${first} ${hanFonts[0]} ${language} ${typed}`,
+      () => matchCharacter(typed, [first, ...FALLBACK_FONTS, ...hanFonts]),
     );
-    const family = found.family ?? picked;
-    if (found.text) {
+    if (drawn) {
+      const isMissing = !family;
       clusters.push({
         start,
-        text: found.text,
-        family,
-        isMissing: !found.family,
+        text: drawn,
+        family: family ?? picked,
+        isMissing,
       });
     }
     start += typed.length;
   }
   return clusters;
 }
-
-const recent = new RecentCache<Cluster[]>(100);
 
 /**
  * Gives each visible character of a text its font, without opening any.
@@ -117,8 +91,8 @@ export function chooseFonts(
 ): Cluster[] {
   const family = pickedFamily(fontFamily);
   const key = `${family} ${language} ${text.length} ${text}${whole}`;
-  return recent.get(key, () =>
-    PLAIN.test(text) && covers(family, text)
+  return recentTexts.get(key, () =>
+    PLAIN.test(text) && covers(family, distinct(text))
       ? text.split('').map((letter, start) => ({ start, text: letter, family }))
       : split(text, family, language, whole),
   );

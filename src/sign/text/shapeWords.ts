@@ -1,4 +1,10 @@
-import { EMOJI_FONT, faceOf, type Family } from '../families';
+import {
+  EMOJI_FONT,
+  faceOf,
+  HAN_FONTS,
+  SIGN_FONTS,
+  type Family,
+} from '../families';
 import type { Cluster } from '../fonts/chooseFonts';
 import {
   emptyExtent,
@@ -41,33 +47,49 @@ export function extentOf(runs: Run[]): Extent {
   return all;
 }
 
+interface Piece {
+  text: string;
+  family: Family;
+  level: number;
+}
+
+// Typing into a very long word reshapes only its end, in scripts whose letters
+// stand alone. No name is this long.
+const LONGEST_PIECE = 40;
+const MAY_BE_CUT: Family[] = [...SIGN_FONTS, ...HAN_FONTS];
+
+const isFull = ({ text, family }: Piece) =>
+  family === EMOJI_FONT ||
+  (text.length >= LONGEST_PIECE && MAY_BE_CUT.includes(family));
+
+function piecesOf(clusters: Cluster[], levels: ArrayLike<number>): Piece[] {
+  const pieces: Piece[] = [];
+  let piece: Piece | undefined;
+  for (const { start, family, text: typed } of clusters) {
+    const level = levels[start] ?? 0;
+    const text = level % 2 ? mirrored(typed) : typed;
+    if (piece?.family === family && piece.level === level && !isFull(piece)) {
+      piece.text += text;
+    } else pieces.push((piece = { text, family, level }));
+  }
+  return pieces;
+}
+
 export function shapeWords(
   words: Word[],
   { text, nameStart = 0, bold }: Wording & { bold: boolean },
   fonts: Fonts,
 ): ShapedWord[] {
   const levels = levelsOf(text);
-
-  function runsOf(clusters: Cluster[], scale: number): Run[] {
-    const pieces: { text: string; family: Family; level: number }[] = [];
-    for (const { start, family, text: typed } of clusters) {
-      const level = levels[start] ?? 0;
-      const piece = pieces.at(-1);
-      const drawn = level % 2 ? mirrored(typed) : typed;
-      if (
-        piece?.family === family &&
-        piece.level === level &&
-        family !== EMOJI_FONT
-      ) {
-        piece.text += drawn;
-      } else pieces.push({ text: drawn, family, level });
-    }
-    return pieces.map(({ text: drawn, family, level }) => {
-      const typeface = fonts.get(faceOf(family, bold));
-      const shaped = typeface.shape(drawn, level % 2 ? 'rtl' : 'ltr');
-      return { shaped, level, scale };
+  const runsOf = (clusters: Cluster[], scale: number): Run[] =>
+    piecesOf(clusters, levels).map(piece => {
+      const typeface = fonts.get(faceOf(piece.family, bold));
+      const shaped = typeface.shape(
+        piece.text,
+        piece.level % 2 ? 'rtl' : 'ltr',
+      );
+      return { shaped, level: piece.level, scale };
     });
-  }
 
   return words.map(word => {
     const { start, end, clusters } = word;
