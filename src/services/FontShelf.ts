@@ -10,11 +10,18 @@ export const FONT_FAILED = "A font couldn't be loaded.";
 class FontShelf implements Fonts {
   private readonly opened = new Map<Face, Typeface>();
   private readonly opening = new Map<Face, Promise<void>>();
+  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly files: FontFiles,
     readonly language: string | null,
   ) {}
+
+  /** Calls the listener whenever a font arrives. */
+  readonly subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
 
   has(faces: Face[]): boolean {
     return faces.every(face => this.opened.has(face));
@@ -41,6 +48,7 @@ class FontShelf implements Fonts {
       this.opening.delete(face);
       throw new Refusal(FONT_FAILED, { cause });
     }
+    this.listeners.forEach(listener => listener());
   }
 }
 

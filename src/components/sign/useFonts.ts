@@ -2,8 +2,8 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
-  useReducer,
   useState,
+  useSyncExternalStore,
 } from 'react';
 import { fontShelfOf } from '../../services/FontShelf';
 import { fontNeedsOf, type StyledText } from '../../sign/fonts/needs';
@@ -23,14 +23,14 @@ export function useFonts(texts: StyledText[]): FontState {
     () => fontNeedsOf(texts, shelf.language),
     [texts, shelf],
   );
-  const awaited = shelf.has(faces) ? '' : faces.join();
+  const awaited = useSyncExternalStore(shelf.subscribe, () =>
+    shelf.has(faces) ? '' : faces.join(),
+  );
   const [failed, setFailed] = useState<string>();
-  const [, showLoaded] = useReducer(count => count + 1, 0);
   const load = useEffectEvent(() => shelf.load(faces));
 
   useEffect(() => {
-    if (!awaited || awaited === failed) return;
-    load().then(showLoaded, () => setFailed(awaited));
+    if (awaited && awaited !== failed) load().catch(() => setFailed(awaited));
   }, [awaited, failed]);
 
   if (!awaited) return { fonts: shelf };
