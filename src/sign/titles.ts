@@ -47,31 +47,41 @@ const WORD = /[^\s.]+\.?\s*/g;
 const JOINS_DIRECTLY = /^[-,\u3040-\u9fff\uac00-\ud7af]/;
 
 const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
-const bare = (word: string) => word.replace(/[\s.]/g, '').toLowerCase();
+const bare = (word: string) =>
+  word.replace(/[\s.]/g, '').replace('&', 'and').toLowerCase();
 const bareWordsOf = (text: string) => wordsOf(text).map(bare);
 
 const PRESET_WORDS = bareWordsOf(
   [...TITLE_PRESETS.en.values, ...TITLE_PRESETS.de.values].join(' '),
 );
 
+/** The words at the start of a name that are titles, as typed. */
+function carriedBy(name: string, wanted: string[]): string {
+  const known = [...wanted, ...PRESET_WORDS];
+  const own = [...name.matchAll(WORD)].find(
+    ([word]) => !known.includes(bare(word)),
+  );
+  return name.slice(0, own?.index);
+}
+
 function titleBefore(title: string, name: string): Wording {
   const wanted = bareWordsOf(title);
-  const words = wordsOf(name);
-  const count = words.findIndex(
-    word => !wanted.includes(bare(word)) && !PRESET_WORDS.includes(bare(word)),
-  );
-  const carried = count < 0 ? words : words.slice(0, count);
-  const typed = carried.join('');
-  const isCarried = (word: string) => carried.map(bare).includes(word);
+  const typed = carriedBy(name, wanted);
+  const carried = bareWordsOf(typed);
+  const rest = name.slice(typed.length);
+  const titled = (prefix: string, text: string) => ({
+    text: prefix + text,
+    nameStart: prefix.length,
+  });
 
-  if (!wanted.some(isCarried) || !name.startsWith(typed)) {
-    return { text: `${title} ${name}`, nameStart: title.length + 1 };
-  }
-  if (count < 0) return { text: name };
-  if (wanted.every(isCarried)) return { text: name, nameStart: typed.length };
-  const others = carried.filter(word => !wanted.includes(bare(word)));
-  const merged = `${title} ${others.join('')}`;
-  return { text: merged + name.slice(typed.length), nameStart: merged.length };
+  const lacking = wordsOf(`${title} `).filter(
+    word => !carried.includes(bare(word)),
+  );
+  if (lacking.length === wanted.length) return titled(`${title} `, name);
+  if (!rest) return { text: name };
+  const isPart =
+    lacking.length > 0 && carried.every(word => wanted.includes(word));
+  return titled(isPart ? `${title} ` : lacking.join('') + typed, rest);
 }
 
 function titleAfter(title: string, name: string): Wording {

@@ -51,6 +51,7 @@ interface Piece {
   text: string;
   family: Family;
   level: number;
+  scale: number;
 }
 
 // Typing into a very long word reshapes only its end, in scripts whose letters
@@ -62,15 +63,25 @@ const isFull = ({ text, family }: Piece) =>
   family === EMOJI_FONT ||
   (text.length >= LONGEST_PIECE && MAY_BE_CUT.includes(family));
 
-function piecesOf(clusters: Cluster[], levels: ArrayLike<number>): Piece[] {
+function piecesOf(
+  clusters: Cluster[],
+  levels: ArrayLike<number>,
+  nameStart: number,
+): Piece[] {
   const pieces: Piece[] = [];
   let piece: Piece | undefined;
   for (const { start, family, text: typed } of clusters) {
     const level = levels[start] ?? 0;
+    const scale = start < nameStart ? TITLE_SCALE : 1;
     const text = level % 2 ? mirrored(typed) : typed;
-    if (piece?.family === family && piece.level === level && !isFull(piece)) {
+    if (
+      piece?.family === family &&
+      piece.level === level &&
+      piece.scale === scale &&
+      !isFull(piece)
+    ) {
       piece.text += text;
-    } else pieces.push((piece = { text, family, level }));
+    } else pieces.push((piece = { text, family, level, scale }));
   }
   return pieces;
 }
@@ -81,20 +92,20 @@ export function shapeWords(
   fonts: Fonts,
 ): ShapedWord[] {
   const levels = levelsOf(text);
-  const runsOf = (clusters: Cluster[], scale: number): Run[] =>
-    piecesOf(clusters, levels).map(piece => {
+  const runsOf = (clusters: Cluster[], titleEnd: number): Run[] =>
+    piecesOf(clusters, levels, titleEnd).map(piece => {
       const typeface = fonts.get(faceOf(piece.family, bold));
       const shaped = typeface.shape(
         piece.text,
         piece.level % 2 ? 'rtl' : 'ltr',
       );
-      return { shaped, level: piece.level, scale };
+      return { shaped, level: piece.level, scale: piece.scale };
     });
 
   return words.map(word => {
     const { start, end, clusters } = word;
-    const runs = runsOf(clusters, start < nameStart ? TITLE_SCALE : 1);
-    const space = word.space ? runsOf([word.space], 1) : [];
+    const runs = runsOf(clusters, nameStart);
+    const space = word.space ? runsOf([word.space], 0) : [];
     const gap = space[0]?.shaped.advance ?? 0;
     return { start, end, runs, space, gap, extent: extentOf(runs) };
   });
