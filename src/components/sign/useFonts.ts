@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { fontShelfOf } from '../../services/FontShelf';
 import { fontNeedsOf, type StyledText } from '../../sign/fonts/needs';
 import type { Fonts } from '../../sign/fonts/Typeface';
@@ -27,11 +21,11 @@ export function useFonts(texts: StyledText[]): FontState {
     shelf.has(faces) ? '' : faces.join(),
   );
   const [failed, setFailed] = useState<string>();
-  const load = useEffectEvent(() => shelf.load(faces));
 
   useEffect(() => {
-    if (awaited && awaited !== failed) load().catch(() => setFailed(awaited));
-  }, [awaited, failed]);
+    if (!awaited || awaited === failed) return;
+    shelf.load(faces).catch(() => setFailed(awaited));
+  }, [awaited, failed, faces, shelf]);
 
   if (!awaited) return { fonts: shelf };
   return awaited === failed ? { retry: () => setFailed(undefined) } : {};

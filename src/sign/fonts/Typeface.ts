@@ -74,9 +74,9 @@ export class Typeface {
         shaped.top = Math.min(shaped.top, y - glyph.bounds.maxY / em);
         shaped.bottom = Math.max(shaped.bottom, y - glyph.bounds.minY / em);
       }
+      const characters = String.fromCodePoint(...source.codePoints);
       // A joiner comes back as a space with no width.
-      if (glyph.parts.length || xAdvance) {
-        const characters = String.fromCodePoint(...source.codePoints);
+      if (characters !== ' ' || xAdvance) {
         shaped.glyphs.push({ glyph, x, y, text: characters });
       }
     });
