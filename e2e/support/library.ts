@@ -11,7 +11,10 @@ export async function seedLibrary(page, records, files = {}) {
     Buffer.from(bytes).toString('base64'),
   ]);
   await page.route('**/blank', route =>
-    route.fulfill({ contentType: 'text/html', body: '' }),
+    route.fulfill({
+      contentType: 'text/html',
+      body: '<link rel="icon" href="data:,">',
+    }),
   );
   await page.goto('/blank');
   await page.unroute('**/blank');
