@@ -1,5 +1,7 @@
 import SUBJECTS from '../../assets/charadesWords.json';
+import { LIMITS } from '../../constants/limits';
 import type { CharadesWord, Game, WordList } from '../../types/charades';
+import { fitsTextLimit } from '../../types/fields';
 
 export { SUBJECTS };
 
@@ -42,9 +44,7 @@ export const poolOf = (game: Game, lists: WordList[]): CharadesWord[] =>
     ),
   );
 
-/** Why the game has no word to play, if it has none. */
-export function whyPoolIsEmpty(game: Game, lists: WordList[]) {
-  if (poolOf(game, lists).length > 0) return undefined;
+export function whyPoolIsEmpty(game: Game, lists: WordList[]): string {
   const isChosen = ({ id }: { id: string }) => game.subjectIds.includes(id);
   if (SUBJECTS.some(isChosen)) return 'Choose at least one level.';
   return lists.some(isChosen)
@@ -56,6 +56,15 @@ export function whyPoolIsEmpty(game: Game, lists: WordList[]) {
 export function wordsIn(text: string): string[] {
   const lines = text.split(/[\r\n\t]/).map(line => line.trim());
   return distinct(lines.filter(Boolean).map(identified)).map(word => word.text);
+}
+
+export function problemWithWords(words: string[]): string | undefined {
+  if (words.length > LIMITS.wordListWords) {
+    return `A list holds up to ${LIMITS.wordListWords.toLocaleString('en')} words.`;
+  }
+  return words.every(fitsTextLimit)
+    ? undefined
+    : `A line is over ${LIMITS.textLength} characters. Put each word on a line of its own.`;
 }
 
 export const listName = (list: WordList) => list.name.trim() || 'Untitled list';
