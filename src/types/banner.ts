@@ -15,8 +15,10 @@ export const bannerPresetSchema = z.object({
   /** The text, the screen behind it, and the background's light. */
   colours: z.tuple([colourField, colourField, colourField]),
   bpm: z.number().min(BPM.min).max(BPM.max).nullable(),
+  /** When the beat was last tapped, which keeps the lights in step with it. */
+  beatAt: z.number().default(0),
   /** A percentage of the largest letters that the screen can show. */
-  fontSize: z.int().min(FONT_SIZE.min).max(FONT_SIZE.max).default(60),
+  fontSize: z.int().min(FONT_SIZE.min).max(FONT_SIZE.max).default(80),
 });
 
 export type BannerPreset = z.infer<typeof bannerPresetSchema>;

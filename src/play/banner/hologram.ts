@@ -1,11 +1,11 @@
-import type { Reading } from '../../types/motion';
-import { rightwards, topOf, type Top } from './tilt';
+import { shortLines, type SetLine } from './lines';
+import type { Tile } from './strip';
+import { isSwinging, type Swing } from './swing';
 
 export const COLUMNS = 48;
 
-/** In m/s². Walking with the phone stays below it. */
-const LEAST_SWING = 4;
-const STROKE_MS = { min: 100, max: 1000 };
+/** About as much text as an arm's swing has room for. */
+const SWING_EMS = 3;
 /** The hand all but stops at the ends of a stroke, so they stay dark. */
 const LIT_SHARE = 0.9;
 const STROKES_PER_LINE = 4;
@@ -15,82 +15,20 @@ const SAFE_AREA = (341 * 256) / 4;
 export const columnWidthFor = (height: number) =>
   Math.min(40, Math.floor(SAFE_AREA / height));
 
-/** A waved phone's sideways acceleration changes sign in mid-stroke. */
-export interface Swing {
-  top: Top;
-  /** The latest sideways acceleration, and when it was read. */
-  force: number;
-  time: number;
-  /** Its extremes at this end of the swing and at the other. */
-  peak: number;
-  lastPeak: number;
-  /** What a slanted grip adds to it. */
-  bias: number;
-  /** The latest mid-stroke, and its heading: 1 to the right, -1 to the left. */
-  middleAt: number;
-  heading: number;
-  strokeMs: number;
-  /** Mid-strokes passed since the waving began. */
-  strokes: number;
-}
-
-const atRest = (top: Top, force: number, time: number): Swing => ({
-  top,
-  force,
-  time,
-  peak: force,
-  lastPeak: 0,
-  bias: 0,
-  middleAt: time,
-  heading: 0,
-  strokeMs: 0,
-  strokes: 0,
-});
-
-export function swingAfter(
-  last: Swing | null,
-  reading: Reading,
-  isLandscape: boolean,
-): Swing {
-  const { time } = reading;
-  const top = last?.top ?? topOf(reading, isLandscape);
-  const force = rightwards(reading, top);
-  if (!last || time - last.middleAt > STROKE_MS.max) {
-    return atRest(top, force, time);
-  }
-
-  const [pull, peak] = [force - last.bias, last.peak - last.bias];
-  const isMiddle =
-    pull * peak < 0 &&
-    Math.abs(peak) > LEAST_SWING &&
-    time - last.middleAt > STROKE_MS.min;
-  if (!isMiddle) {
-    const isPeak = Math.abs(pull) > Math.abs(peak);
-    return { ...last, force, time, peak: isPeak ? force : last.peak };
-  }
-
-  const overshoot =
-    Math.abs(pull) / (Math.abs(pull) + Math.abs(last.force - last.bias));
-  const middleAt = time - overshoot * (time - last.time);
-  return {
-    ...atRest(top, force, time),
-    lastPeak: last.peak,
-    bias: last.strokes > 1 ? (last.peak + last.lastPeak) / 2 : 0,
-    middleAt,
-    heading: Math.sign(peak),
-    strokeMs: middleAt - last.middleAt,
-    strokes: last.strokes + 1,
-  };
-}
-
-/** It takes two mid-strokes to know the pace. */
-export function isSwinging(swing: Swing | null): swing is Swing {
-  'worklet';
-  return swing !== null && swing.strokes >= 2;
-}
+/** The text as pictures, each to be spread across a whole swing. */
+export const hologramLines = (text: string, setLine: SetLine): Tile[] =>
+  shortLines(text, SWING_EMS, setLine).map(line => {
+    const em = 100;
+    const { glyphs, ink } = setLine(line, em);
+    const width = Math.max(ink.width, SWING_EMS * em);
+    const height = Math.max(ink.height, 0.7 * em);
+    const x = ink.x - (width - ink.width) / 2;
+    const y = ink.y - (height - ink.height) / 2;
+    return { glyphs, box: { x, y, width, height } };
+  });
 
 /**
- * What to show at `time`, or null for darkness. A column belongs to a place in
+ * What to show at `time`; a null is darkness. A column belongs to a place in
  * the air, so the text reads the same way on both strokes. Lines count on
  * without end, and change only where the hand turns.
  */
@@ -99,10 +37,10 @@ export function columnAt(time: number, swing: Swing | null) {
   if (!isSwinging(swing)) return null;
   const sinceMiddle = (time - swing.middleAt) / swing.strokeMs;
   const place = (swing.heading * Math.sin(Math.PI * sinceMiddle)) / LIT_SHARE;
-  if (sinceMiddle > 1.5 || Math.abs(place) >= 1) return null;
+  if (sinceMiddle >= 1.5) return null;
   const stroke = swing.strokes - 2 + Math.round(sinceMiddle);
   return {
     line: Math.floor(stroke / STROKES_PER_LINE),
-    column: Math.floor(((place + 1) / 2) * COLUMNS),
+    column: Math.abs(place) < 1 ? Math.floor(((place + 1) / 2) * COLUMNS) : null,
   };
 }

@@ -1,7 +1,7 @@
 import type { BannerPreset } from '../../types/banner';
 import type { Pulse } from './beat';
 
-const BEAT_COLOURS = ['#db2777', '#2563eb', '#d97706', '#7c3aed', '#059669'];
+const BEAT_COLOURS = ['#db2777', '#2563eb', '#d97706', '#7c3aed'];
 const BEAT_TINT = 0.35;
 const FULL_LIGHT = 0.85;
 const STROBE_LIT_UNTIL = 0.2;
@@ -23,14 +23,13 @@ export function washAt({ count, phase }: Pulse, banner: Lights) {
   'worklet';
   const isBeat = banner.mode === 'beat';
   const background = backgroundOf(banner);
+  const colours = [banner.colours[2], ...BEAT_COLOURS];
   let light = 0;
   if (background === 'flash') light = (1 - phase) ** 2;
   if (background === 'strobe' && phase < STROBE_LIT_UNTIL) light = 1;
   return {
     opacity: Math.max(light * FULL_LIGHT, isBeat ? BEAT_TINT : 0),
-    backgroundColor: isBeat
-      ? BEAT_COLOURS[count % BEAT_COLOURS.length]
-      : banner.colours[2],
+    backgroundColor: colours[isBeat ? count % colours.length : 0],
   };
 }
 

@@ -2,7 +2,7 @@ import type { BannerPreset } from '../../types/banner';
 
 const LEVEL_WITHIN = 10;
 const FULL_ROLL = 45;
-const EMS_PER_SECOND_PER_STEP = 0.6;
+const EMS_PER_SECOND_PER_STEP = 0.4;
 
 type Direction = BannerPreset['direction'];
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { DRAFT_BANNER } from '../../types/banner';
+import { DRAFT_BANNER, type BannerPreset } from '../../types/banner';
 import { recordTable } from '../records';
 
 const table = recordTable('bannerPresets');
@@ -16,4 +16,12 @@ export const selectBannerPresets = createSelector(table.selectAll, presets =>
   presets
     .filter(preset => preset.id !== DRAFT_BANNER.id)
     .sort((a, b) => a.text.localeCompare(b.text)),
+);
+
+const settingsOf = (preset: BannerPreset) =>
+  JSON.stringify({ ...DRAFT_BANNER, ...preset, id: '', beatAt: 0 });
+
+export const selectIsBannerSaved = createSelector(
+  [selectBanner, selectBannerPresets],
+  (banner, presets) => presets.map(settingsOf).includes(settingsOf(banner)),
 );

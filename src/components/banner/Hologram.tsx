@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  columnAt,
+  COLUMNS,
+  columnWidthFor,
+  hologramLines,
+} from '../../play/banner/hologram';
+import type { SetLine } from '../../play/banner/lines';
+import { isSwinging, type Swing } from '../../play/banner/swing';
+import { SPACE } from '../../theme';
+import type { BannerPreset } from '../../types/banner';
+import type { Frame } from '../../types/scene';
+import { Text } from '../common';
+import { LAYER } from './layer';
+import { TileView } from './TileView';
+
+/** A line is drawn this narrow and then stretched, to keep its bitmap small. */
+const DRAWN_WIDTH = COLUMNS * 6;
+
+interface Props {
+  banner: BannerPreset;
+  frame: Frame;
+  setLine: SetLine;
+  swing: SharedValue<Swing | null>;
+  clock: SharedValue<number>;
+}
+
+/** A slit that shows one column of the text at a time. */
+export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
+  const { text, colours } = banner;
+  const lines = useMemo(() => hologramLines(text, setLine), [text, setLine]);
+  const [lineCount, setLineCount] = useState(0);
+  const tile = lines[lineCount % lines.length];
+  const height = 0.85 * frame.height;
+  const width = columnWidthFor(height);
+
+  const shown = useDerivedValue(() => columnAt(clock.get(), swing.get()));
+  useAnimatedReaction(
+    () => shown.get()?.line,
+    (line, last) => {
+      if (line !== undefined && line !== last) scheduleOnRN(setLineCount, line);
+    },
+  );
+  const behindSlit = useAnimatedStyle(() => {
+    const column = shown.get()?.column ?? null;
+    return {
+      opacity: column === null ? 0 : 1,
+      transform: [
+        { translateX: ((COLUMNS - 1) / 2 - (column ?? 0)) * width },
+        { scaleX: (COLUMNS * width) / DRAWN_WIDTH },
+      ],
+    };
+  });
+  const untilWaved = useAnimatedStyle(() => ({
+    opacity: isSwinging(swing.get()) ? 0 : 1,
+  }));
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centred]}>
+      <View style={[styles.centred, { width, height }]}>
+        <Animated.View testID="hologram" style={[LAYER, behindSlit]}>
+          {tile && (
+            <TileView
+              tile={tile}
+              colour={colours[0]}
+              width={DRAWN_WIDTH}
+              height={height}
+            />
+          )}
+        </Animated.View>
+      </View>
+      <Animated.View style={[styles.prompt, untilWaved]}>
+        <Text variant="heading" centred style={{ color: colours[0] }}>
+          In the dark, wave the phone from side to side
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  prompt: { position: 'absolute', padding: SPACE.l },
+});
