@@ -116,7 +116,7 @@ export function ColourFields({ banner, onChange }: Props) {
         value={screen}
         onChange={colour => onChange({ colours: [text, colour, light] })}
       />
-      {backgroundOf(banner) !== 'none' && (
+      {(backgroundOf(banner) !== 'none' || banner.mode === 'beat') && (
         <ColourPicker
           label="Light colour"
           value={light}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBannerPresets } from '../../store/slices/bannerPresetsSlice';
 import { deletePreset } from '../../store/thunks/banner';
