@@ -78,7 +78,10 @@ function EdgeGlow({ pulse, frame, colour }: LightProps) {
     <Animated.View style={[COVER, glow]}>
       {edges.map((edge, turns) => (
         <View key={turns} style={[styles.edge, edge]}>
-          <Gradient angle={90 * turns} colours={[colour, faded(colour, 0.3), faded(colour, 0)]} />
+          <Gradient
+            angle={90 * turns}
+            colours={[colour, faded(colour, 0.3), faded(colour, 0)]}
+          />
         </View>
       ))}
     </Animated.View>

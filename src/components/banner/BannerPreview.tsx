@@ -22,9 +22,7 @@ export function BannerPreview({ banner }: { banner: BannerPreset }) {
     <View style={styles.room}>
       <Card style={styles.card}>
         <View style={styles.room} onLayout={onLayout}>
-          {size && isInFront && (
-            <BannerView banner={shown} frame={size} />
-          )}
+          {size && isInFront && <BannerView banner={shown} frame={size} />}
         </View>
       </Card>
     </View>

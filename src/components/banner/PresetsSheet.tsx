@@ -61,6 +61,10 @@ export function PresetsSheet({ onApply, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  preset: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
+  preset: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACE.xs,
+  },
   words: { flex: 1, gap: 2, padding: SPACE.m },
 });

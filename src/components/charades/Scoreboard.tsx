@@ -60,7 +60,11 @@ export function Scoreboard({ game }: { game: Game }) {
           style={styles.main}
           onPress={() =>
             isOver
-              ? navigation.navigate('Tabs', { screen: 'Charades' }, { pop: true })
+              ? navigation.navigate(
+                  'Tabs',
+                  { screen: 'Charades' },
+                  { pop: true },
+                )
               : dispatch(makeMove(startRound))
           }
         />

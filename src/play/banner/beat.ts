@@ -33,11 +33,18 @@ export interface Tempo {
 export interface Pulse {
   count: number;
   startedAt: number;
+  /** Fixed at its start, or a change of tempo would relight it. */
+  lengthMs: number;
   /** From 0 as the pulse starts to 1 when the next is due. */
   phase: number;
 }
 
-export const NO_PULSE: Pulse = { count: 0, startedAt: -Infinity, phase: 1 };
+export const NO_PULSE: Pulse = {
+  count: 0,
+  startedAt: -Infinity,
+  lengthMs: 1,
+  phase: 1,
+};
 
 export function pulseAt(time: number, last: Pulse, tempo: Tempo): Pulse {
   'worklet';
@@ -47,6 +54,6 @@ export function pulseAt(time: number, last: Pulse, tempo: Tempo): Pulse {
   // Each tap moves the beat, which must not light the same one twice.
   const isNewBeat = beat - last.startedAt > 0.6 * periodMs;
   return isNewBeat && age >= MIN_FLASH_GAP_MS
-    ? { count: last.count + 1, startedAt: time, phase: 0 }
-    : { ...last, phase: Math.min(1, age / periodMs) };
+    ? { count: last.count + 1, startedAt: time, lengthMs: periodMs, phase: 0 }
+    : { ...last, phase: Math.min(1, age / last.lengthMs) };
 }

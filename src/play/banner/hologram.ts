@@ -41,6 +41,7 @@ export function columnAt(time: number, swing: Swing | null) {
   const stroke = swing.strokes - 2 + Math.round(sinceMiddle);
   return {
     line: Math.floor(stroke / STROKES_PER_LINE),
-    column: Math.abs(place) < 1 ? Math.floor(((place + 1) / 2) * COLUMNS) : null,
+    column:
+      Math.abs(place) < 1 ? Math.floor(((place + 1) / 2) * COLUMNS) : null,
   };
 }

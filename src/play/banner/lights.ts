@@ -33,16 +33,21 @@ export function washAt({ count, phase }: Pulse, banner: Lights) {
   };
 }
 
+/** A quick rise and a slow fall, so a pulse that is cut short adds no flash. */
+function swellOf(phase: number) {
+  'worklet';
+  return Math.sin(Math.PI * Math.sqrt(phase));
+}
+
 /** The opacity of the edge glow. */
 export function glowAt({ phase }: Pulse): number {
   'worklet';
-  return 0.7 + 0.3 * Math.cos(2 * Math.PI * phase);
+  return 0.5 + 0.5 * swellOf(phase);
 }
 
-/** The height of an equalizer bar, from 0 to 1: a quick rise and a slow fall. */
+/** The height of an equalizer bar, from 0 to 1. */
 export function barAt({ count, phase }: Pulse, bar: number): number {
   'worklet';
   const scatter = Math.abs(Math.sin((count + 1) * (bar + 3) * 2.4 + bar * bar));
-  const swell = Math.sin(Math.PI * Math.sqrt(phase));
-  return 0.15 + (0.2 + 0.65 * scatter) * swell;
+  return 0.15 + (0.2 + 0.65 * scatter) * swellOf(phase);
 }

@@ -53,7 +53,7 @@ export function swingAfter(
   const isMiddle =
     pull * peak < 0 &&
     Math.abs(peak) > LEAST_SWING &&
-    time - last.middleAt > STROKE_MS.min;
+    (last.strokes === 0 || time - last.middleAt > STROKE_MS.min);
   if (!isMiddle) {
     const isPeak = Math.abs(pull) > Math.abs(peak);
     return { ...last, force, time, peak: isPeak ? force : last.peak };

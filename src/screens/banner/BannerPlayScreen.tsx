@@ -41,9 +41,7 @@ export function BannerPlayScreen() {
       onExit={goBack}
       onTap={banner.mode === 'beat' ? tap : undefined}
     >
-      {frame =>
-        isInFront && <BannerView banner={banner} frame={frame} />
-      }
+      {frame => isInFront && <BannerView banner={banner} frame={frame} />}
     </Stage>
   );
 }

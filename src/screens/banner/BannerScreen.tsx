@@ -61,10 +61,7 @@ export function BannerScreen() {
           onPress={() => setIsChoosing(true)}
         />
       </Header>
-      <PreviewLayout
-        share={0.22}
-        preview={<BannerPreview banner={banner} />}
-      >
+      <PreviewLayout share={0.22} preview={<BannerPreview banner={banner} />}>
         <Form>
           <TextField {...form} />
           <ChoiceField name="direction" label="Direction" {...form} />

@@ -52,7 +52,12 @@ export function WordListsScreen({ navigation }: ScreenProps<'WordLists'>) {
             </Card>
           </Form>
           <ActionBar>
-            <Button label="New list" icon="add" style={styles.main} onPress={create} />
+            <Button
+              label="New list"
+              icon="add"
+              style={styles.main}
+              onPress={create}
+            />
           </ActionBar>
         </>
       )}

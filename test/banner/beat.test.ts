@@ -57,7 +57,8 @@ const colourChanges = frames =>
   frames
     .slice(1)
     .filter(
-      ({ wash }, at) => wash.backgroundColor !== frames[at].wash.backgroundColor,
+      ({ wash }, at) =>
+        wash.backgroundColor !== frames[at].wash.backgroundColor,
     )
     .map(frame => frame.time);
 
@@ -91,12 +92,17 @@ test.each(COMBINATIONS)(
       size: 'max',
     });
     fc.assert(
-      fc.property(fields, gaps, fc.constantFrom(60, 120), (set, gaps, hertz) => {
-        let time = 0;
-        const taps = gaps.map(gap => (time += gap));
-        const frames = play({ ...combination, ...set }, { hertz, taps });
-        expect(mostFlashesInASecond(frames)).toBeLessThanOrEqual(3);
-      }),
+      fc.property(
+        fields,
+        gaps,
+        fc.constantFrom(60, 120),
+        (set, gaps, hertz) => {
+          let time = 0;
+          const taps = gaps.map(gap => (time += gap));
+          const frames = play({ ...combination, ...set }, { hertz, taps });
+          expect(mostFlashesInASecond(frames)).toBeLessThanOrEqual(3);
+        },
+      ),
       { numRuns: combination.mode === 'beat' ? 60 : 10 },
     );
   },
@@ -124,7 +130,9 @@ test.each([
 test('the beat changes the colour with each flash, and only in Beat mode', () => {
   const frames = play({ ...BEAT_STROBE, bpm: 120 });
   expect(colourChanges(frames)).toHaveLength(15);
-  expect(colourChanges(frames)).toEqual(flashTimes(frames, f => f.wash.opacity));
+  expect(colourChanges(frames)).toEqual(
+    flashTimes(frames, f => f.wash.opacity),
+  );
   expect(colourChanges(play({ background: 'flash' }))).toEqual([]);
 });
 

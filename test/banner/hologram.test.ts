@@ -17,7 +17,13 @@ const PICTURE = [
 const CELLS = PICTURE[0].length;
 
 /** Waves a phone for six seconds; gives each frame's place in the air and column. */
-function wave({ strokeMs = 300, force = 25, slant = 0, noise = 0, turned } = {}) {
+function wave({
+  strokeMs = 300,
+  force = 25,
+  slant = 0,
+  noise = 0,
+  turned,
+} = {}) {
   const frames = [];
   let swing = null;
   for (let time = 0; time < 6000; time++) {

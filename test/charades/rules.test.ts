@@ -32,7 +32,10 @@ const setup = (fields = {}) =>
 
 const ALL = poolOf(setup(), []);
 const after = (game, ...moves) =>
-  moves.reduce((last, move) => move(last, () => ({ pool: ALL, chance: 0 })), game);
+  moves.reduce(
+    (last, move) => move(last, () => ({ pool: ALL, chance: 0 })),
+    game,
+  );
 
 test('there are 450 distinct words, with eight subjects at each of five levels', () => {
   expect(SUBJECTS.flatMap(subject => subject.levels.flat())).toHaveLength(450);
@@ -41,7 +44,10 @@ test('there are 450 distinct words, with eight subjects at each of five levels',
   expect(SUBJECTS.map(subject => subject.name)).toContain('Famous people');
   for (const { id } of SUBJECTS) {
     for (const level of LEVELS) {
-      const pool = poolOf(setup({ subjectIds: [id], levelFilter: [level] }), []);
+      const pool = poolOf(
+        setup({ subjectIds: [id], levelFilter: [level] }),
+        [],
+      );
       expect(pool.length).toBeGreaterThanOrEqual(11);
       pool.forEach(word => expect(word).toMatchObject({ subject: id, level }));
     }
@@ -51,7 +57,9 @@ test('there are 450 distinct words, with eight subjects at each of five levels',
 test('a word list has no level, and plays only when chosen', () => {
   const lists = [{ id: 'ours', name: 'Ours', words: ['Grandpa', 'cat'] }];
   const texts = fields => poolOf(setup(fields), lists).map(word => word.text);
-  expect(texts({ subjectIds: ['ours'], levelFilter: [] })).toEqual(lists[0].words);
+  expect(texts({ subjectIds: ['ours'], levelFilter: [] })).toEqual(
+    lists[0].words,
+  );
   expect(texts({})).not.toContain('Grandpa');
   const withAnimals = texts({ subjectIds: ['ours', 'animals'] });
   expect(withAnimals.filter(text => /^cat$/i.test(text))).toHaveLength(1);
@@ -129,7 +137,9 @@ test('a late or doubled tap changes nothing', () => {
 test('pasted lines or cells give the same words as clean ones', () => {
   const words = ['Tea, no sugar', 'Nana', '山田'];
   expect(wordsIn(words.join('\n'))).toEqual(words);
-  expect(wordsIn('\ufeff Tea, no sugar \r\n\r\nNana\t山田\rNana\n')).toEqual(words);
+  expect(wordsIn('\ufeff Tea, no sugar \r\n\r\nNana\t山田\rNana\n')).toEqual(
+    words,
+  );
   expect(wordsIn('1. Tea, no sugar\n- Nana\n• 山田')).toEqual(words);
 });
 
