@@ -75,7 +75,9 @@ test('the columns rebuild the picture, the same way on both strokes', () => {
 });
 
 test('the next line comes every fourth stroke, never within one', () => {
-  for (const { time, line } of wave({ strokeMs: 300 }).frames) {
+  const { frames } = wave({ strokeMs: 300 });
+  expect(frames.at(-1).line).toBe(4);
+  for (const { time, line } of frames) {
     expect(line).toBe(Math.floor((Math.floor(time / 300) - 1) / 4));
   }
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { problemWithWords, wordsIn } from '../../src/formats/wordList';
 import {
   answer,
   countDownTo,
@@ -10,10 +11,8 @@ import {
 } from '../../src/play/charades/game';
 import {
   poolOf,
-  problemWithWords,
   SUBJECTS,
   whyPoolIsEmpty,
-  wordsIn,
 } from '../../src/play/charades/words';
 import { gameSchema, LEVELS } from '../../src/types/charades';
 
@@ -140,7 +139,9 @@ test('pasted lines or cells give the same words as clean ones', () => {
   expect(wordsIn('\ufeff Tea, no sugar \r\n\r\nNana\t山田\rNana\n')).toEqual(
     words,
   );
-  expect(wordsIn('1. Tea, no sugar\n- Nana\n• 山田')).toEqual(words);
+  expect(wordsIn('* Tea, no sugar\n- Nana\n•\t山田')).toEqual(words);
+  expect(wordsIn('1.\tTea, no sugar\n2. Nana\n3) 山田')).toEqual(words);
+  expect(wordsIn('101 Dalmatians\n1984')).toEqual(['101 Dalmatians', '1984']);
 });
 
 test('a list is refused just past its limits', () => {

@@ -12,7 +12,13 @@ import {
   pulsePeriodOf,
   type Pulse,
 } from '../../play/banner/beat';
-import { backgroundOf, barAt, glowAt, washAt } from '../../play/banner/lights';
+import {
+  backgroundOf,
+  barAt,
+  flashes,
+  glowAt,
+  washAt,
+} from '../../play/banner/lights';
 import type { BannerPreset } from '../../types/banner';
 import type { Size } from '../../types/scene';
 import { useServices } from '../common';
@@ -36,12 +42,11 @@ export function Backdrop({ banner, frame, clock }: Props) {
     () => clock.get(),
     time => pulse.set(pulseAt(time, pulse.get(), tempo)),
   );
-  const wash = useAnimatedStyle(() => washAt(pulse.get(), banner));
   const light = { pulse, frame, colour: banner.colours[2] };
   const background = backgroundOf(banner);
   return (
     <>
-      <Animated.View testID="wash" style={[COVER, wash]} />
+      {flashes(banner) && <Wash pulse={pulse} banner={banner} />}
       {background === 'edgeGlow' && <EdgeGlow {...light} />}
       {background === 'equalizer' && (
         <View style={[StyleSheet.absoluteFill, styles.bars]}>
@@ -52,6 +57,12 @@ export function Backdrop({ banner, frame, clock }: Props) {
       )}
     </>
   );
+}
+
+function Wash(props: { pulse: SharedValue<Pulse>; banner: BannerPreset }) {
+  const { pulse, banner } = props;
+  const wash = useAnimatedStyle(() => washAt(pulse.get(), banner));
+  return <Animated.View testID="wash" style={[COVER, wash]} />;
 }
 
 interface LightProps {
@@ -97,7 +108,10 @@ function Bar({ pulse, frame, colour, bar }: LightProps & { bar: number }) {
   return (
     <View style={styles.bar}>
       <Animated.View style={[COVER, rise]}>
-        <Gradient angle={180} colours={[colour, faded(colour, 0.1)]} />
+        <Gradient
+          angle={180}
+          colours={[faded(colour, 0.75), faded(colour, 0)]}
+        />
       </Animated.View>
     </View>
   );

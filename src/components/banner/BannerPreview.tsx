@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BannerPreset } from '../../types/banner';
 import { Card, useMeasuredSize } from '../common';
@@ -10,7 +11,7 @@ export const BANNER_PLACEHOLDER = 'Your message';
 const CALM = { mode: 'normal', background: 'none' } as const;
 
 export function BannerPreview({ banner }: { banner: BannerPreset }) {
-  const [size, onLayout] = useMeasuredSize();
+  const [room, onLayout] = useMeasuredSize();
   const isInFront = useIsInFront();
   const warning = useFlashWarning();
   const shown = {
@@ -18,18 +19,21 @@ export function BannerPreview({ banner }: { banner: BannerPreset }) {
     ...(warning.isDueFor(banner) && CALM),
     text: banner.text.trim() || BANNER_PLACEHOLDER,
   };
+  const frame = useMemo(
+    () => room && { ...room, height: Math.min(room.height, room.width / 2) },
+    [room],
+  );
   return (
-    <View style={styles.room}>
-      <Card style={styles.card}>
-        <View style={styles.room} onLayout={onLayout}>
-          {size && isInFront && <BannerView banner={shown} frame={size} />}
-        </View>
-      </Card>
+    <View style={styles.room} onLayout={onLayout}>
+      {frame && (
+        <Card style={frame}>
+          {isInFront && <BannerView banner={shown} frame={frame} />}
+        </Card>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   room: { flex: 1, justifyContent: 'center' },
-  card: { flex: 1, maxHeight: 360 },
 });

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   // A touch that began on a tile would be lost when the tile is unmounted.
   banner: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
   notice: {
+    maxWidth: 280,
     justifyContent: 'flex-end',
     padding: SPACE.s,
     pointerEvents: 'none',

@@ -39,7 +39,7 @@ export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
   const lines = useMemo(() => hologramLines(text, setLine), [text, setLine]);
   const [lineCount, setLineCount] = useState(0);
   const tile = lines[lineCount % lines.length];
-  const height = 0.85 * frame.height;
+  const height = (banner.fontSize / 100) * frame.height;
   const width = columnWidthFor(height);
 
   const shown = useDerivedValue(() => columnAt(clock.get(), swing.get()));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { problemWithWords, wordsIn } from '../../play/charades/words';
+import { problemWithWords, wordsIn } from '../../formats/wordList';
 import { Field } from '../common';
 
 interface Props {
@@ -25,7 +25,7 @@ export function WordsField({ words, onChange }: Props) {
   return (
     <Field
       label="Words"
-      placeholder="Type or paste, one word or phrase on each line"
+      placeholder="Type or paste, one to a line"
       multiline
       unlimited
       // Blank lines and repeats stay as typed, until the list changes elsewhere.

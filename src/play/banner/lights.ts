@@ -49,5 +49,6 @@ export function glowAt({ phase }: Pulse): number {
 export function barAt({ count, phase }: Pulse, bar: number): number {
   'worklet';
   const scatter = Math.abs(Math.sin((count + 1) * (bar + 3) * 2.4 + bar * bar));
-  return 0.15 + (0.2 + 0.65 * scatter) * swellOf(phase);
+  const rest = 0.3 + 0.1 * Math.sin(bar * 1.3);
+  return rest + (0.1 + 0.4 * scatter) * swellOf(phase);
 }

@@ -4,6 +4,8 @@ import { shortLines, type SetLine } from './lines';
 import { isVertical } from './scroll';
 
 const INK_SHARE = 0.92;
+/** An upright phone still has to show a few letters at a time. */
+const LEAST_EMS_ACROSS = 1.5;
 const LINE_GAP_EMS = 0.25;
 /** Neighbouring tiles share this much, or a seam would show between them. */
 const OVERLAP = 2;
@@ -45,7 +47,7 @@ function roomIn({ width, height, insets }: Frame) {
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets ?? {};
   const across = INK_SHARE * (width - 2 * Math.max(left, right));
   const down = INK_SHARE * (height - 2 * Math.max(top, bottom));
-  return { across, letter: Math.min(across, down) };
+  return { across, letter: Math.min(across / LEAST_EMS_ACROSS, down) };
 }
 
 function row({ text, fontSize }: Wording, frame: Frame, set: SetLine): Block {

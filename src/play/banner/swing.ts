@@ -43,11 +43,10 @@ export function swingAfter(
   isLandscape: boolean,
 ): Swing {
   const { time } = reading;
-  const top = last?.top ?? topOf(reading, isLandscape);
+  const isAtRest = !last || time - last.middleAt > STROKE_MS.max;
+  const top = isAtRest ? topOf(reading, isLandscape) : last.top;
   const force = rightwards(reading, top);
-  if (!last || time - last.middleAt > STROKE_MS.max) {
-    return atRest(top, force, time);
-  }
+  if (isAtRest) return atRest(top, force, time);
 
   const [pull, peak] = [force - last.bias, last.peak - last.bias];
   const isMiddle =

@@ -1,7 +1,6 @@
 import { GRAVITY, type Reading } from '../../types/motion';
 
 const STEADY_MS = 120;
-const CLEARLY_UP = 0.87 * GRAVITY;
 const UPSIDE_DOWN = -0.4 * GRAVITY;
 
 /** Where the picture's top lies, in the sensor's axes, which never turn. */
@@ -15,13 +14,15 @@ function uprighted(top: Top, { x, y }: Reading): Top {
   return x * top.x + y * top.y < UPSIDE_DOWN ? { x: -top.x, y: -top.y } : top;
 }
 
+const standsOn = (axis: number, other: number) =>
+  Math.abs(axis) > 0.87 * GRAVITY && Math.abs(other) < 0.5 * GRAVITY;
+
 /** Gravity overrules the shape: some tablets are landscape to their sensor. */
 export function topOf(reading: Reading, isLandscape: boolean): Top {
-  const isOnSide = isLandscape
-    ? Math.abs(reading.y) < CLEARLY_UP
-    : Math.abs(reading.x) > CLEARLY_UP;
+  const { x, y } = reading;
+  const isOnSide = isLandscape ? !standsOn(y, x) : standsOn(x, y);
   return isOnSide
-    ? { x: reading.x < 0 ? -1 : 1, y: 0 }
+    ? { x: x < 0 ? -1 : 1, y: 0 }
     : uprighted({ x: 0, y: 1 }, reading);
 }
 

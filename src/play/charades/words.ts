@@ -1,14 +1,12 @@
 import SUBJECTS from '../../assets/charadesWords.json';
-import { LIMITS } from '../../constants/limits';
 import type { CharadesWord, Game, WordList } from '../../types/charades';
-import { fitsTextLimit } from '../../types/fields';
 
 export { SUBJECTS };
 
 // The text is the id, so a word that is in two lists still comes up only once.
 const identified = (text: string) => ({ id: text.toLowerCase(), text });
 
-const distinct = <Word extends { id: string }>(words: Word[]) => [
+const distinct = (words: CharadesWord[]) => [
   ...new Map(words.map(word => [word.id, word])).values(),
 ];
 
@@ -50,21 +48,6 @@ export function whyPoolIsEmpty(game: Game, lists: WordList[]): string {
   return lists.some(isChosen)
     ? 'The chosen lists have no words yet.'
     : 'Choose at least one subject.';
-}
-
-/** The words in typed lines or pasted cells, each once. */
-export function wordsIn(text: string): string[] {
-  const lines = text.split(/[\r\n\t]/).map(line => line.trim());
-  return distinct(lines.filter(Boolean).map(identified)).map(word => word.text);
-}
-
-export function problemWithWords(words: string[]): string | undefined {
-  if (words.length > LIMITS.wordListWords) {
-    return `A list holds up to ${LIMITS.wordListWords.toLocaleString('en')} words.`;
-  }
-  return words.every(fitsTextLimit)
-    ? undefined
-    : `A line is over ${LIMITS.textLength} characters. Put each word on a line of its own.`;
 }
 
 export const listName = (list: WordList) => list.name.trim() || 'Untitled list';

@@ -18,6 +18,7 @@ import {
 import {
   ActionBar,
   Button,
+  Chip,
   ConfirmSheet,
   Form,
   Header,
@@ -54,10 +55,9 @@ export function BannerScreen() {
   return (
     <Screen inTabs>
       <Header title="Banner">
-        <Button
+        <Chip
           label="Presets"
           icon="bookmarks-outline"
-          variant="tinted"
           onPress={() => setIsChoosing(true)}
         />
       </Header>

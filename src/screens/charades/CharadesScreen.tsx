@@ -7,6 +7,7 @@ import { WordChoices } from '../../components/charades/WordChoices';
 import {
   ActionBar,
   Button,
+  Chip,
   ConfirmSheet,
   countOf,
   Form,
@@ -42,10 +43,9 @@ export function CharadesScreen() {
   return (
     <Screen inTabs>
       <Header title="Charades" subtitle={`${countOf(words, 'word')} chosen`}>
-        <Button
+        <Chip
           label="Word lists"
           icon="list-outline"
-          variant="tinted"
           onPress={() => navigation.navigate('WordLists')}
         />
       </Header>
