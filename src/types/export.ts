@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, timeField } from './fields';
+import type { Scene, Size } from './scene';
 
 /** The newest export of one item and kind. */
 export const savedExportSchema = z.object({
@@ -15,13 +16,30 @@ export const savedExportSchema = z.object({
 });
 
 export const exportChoicesSchema = z.object({
+  format: z.enum(['pdf', 'print', 'png']).default('pdf'),
   /** Null stands for the paper of the device's region. */
   paper: z.enum(['a4', 'letter', 'wide']).nullable().default(null),
   layout: z.enum(['full', 'tent']).default('full'),
+  /** For Print and tent cards. */
+  saveInkOnPaper: z.boolean().default(true),
+  /** For any other PDF, which is as likely to be shown on a screen. */
+  saveInkInPdf: z.boolean().default(false),
 });
 
 export type SavedExport = z.infer<typeof savedExportSchema>;
 export type ExportChoices = z.infer<typeof exportChoicesSchema>;
+
+export interface PageSetup {
+  paper: NonNullable<ExportChoices['paper']>;
+  layout: ExportChoices['layout'];
+  saveInk: boolean;
+}
+
+export interface Page extends Size {
+  scene: Scene;
+  /** The scene then fills the lower half and, turned 180°, the upper half. */
+  isTent: boolean;
+}
 
 export const exportIdOf = (kind: SavedExport['kind'], itemId: string) =>
   `${kind}-${itemId}`;

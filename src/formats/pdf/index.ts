@@ -1,0 +1,2 @@
+export { toPdfImage, type Pause, type PdfImage } from './pdfImage';
+export { PdfWriter } from './PdfWriter';
