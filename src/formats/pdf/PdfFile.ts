@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { joinBytes } from '../joinBytes';
 
 // The letters beyond ASCII tell mail programs that the file is binary.
 const HEADER = '%PDF-1.7\n%ßßßß\n';
@@ -53,14 +54,4 @@ export class PdfFile {
       this.text = '';
     }
   }
-}
-
-export function joinBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, p) => sum + p.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    bytes.set(part, at);
-    at += part.length;
-  }
-  return bytes;
 }

@@ -1,8 +1,9 @@
 import type { Page } from '../../types/export';
+import type { SplitPng } from '../png/splitAlpha';
+import { addImage } from './addImage';
 import { drawScene } from './drawScene';
 import { PdfFile, ref } from './PdfFile';
 import { PdfFonts } from './PdfFonts';
-import { addImage, type PdfImage } from './pdfImage';
 import { textString } from './syntax';
 
 /** Writes each page as it comes, so a long deck's scenes are never all in memory. */
@@ -14,8 +15,9 @@ export class PdfWriter {
   private readonly logoIds = new Map<string, number>();
   private readonly pageIds: number[] = [];
 
-  /** Comes before the first page that shows the logo. */
-  addLogo(path: string, image: PdfImage): void {
+  /** Comes before a page that shows the logo. Each is stored once. */
+  addLogo(path: string, image: SplitPng): void {
+    if (this.logoIds.has(path)) return;
     this.logoIds.set(path, addImage(this.file, image));
   }
 
