@@ -3,9 +3,12 @@ import { useAppDispatch } from '../../store/hooks';
 import { tvStepped } from '../../store/slices/tvSlice';
 import { SPACE } from '../../theme';
 import { Button, Text } from '../common';
+import { usePageKeys } from '../slides/usePageKeys';
 
 export function TvSteps({ index, count }: { index: number; count: number }) {
   const dispatch = useAppDispatch();
+  const turnBy = (signs: number) => dispatch(tvStepped(signs));
+  usePageKeys(turnBy);
   return (
     <>
       <Text role="status" aria-live="polite" tone="muted" centred>
@@ -18,14 +21,14 @@ export function TvSteps({ index, count }: { index: number; count: number }) {
           variant="secondary"
           disabled={index === 0}
           style={styles.step}
-          onPress={() => dispatch(tvStepped(-1))}
+          onPress={() => turnBy(-1)}
         />
         <Button
           label="Next"
           icon="chevron-forward"
           disabled={index === count - 1}
           style={styles.step}
-          onPress={() => dispatch(tvStepped(1))}
+          onPress={() => turnBy(1)}
         />
       </View>
     </>
