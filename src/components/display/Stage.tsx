@@ -86,7 +86,13 @@ const useStyles = themedStyles(palette => ({
     overflow: 'hidden',
     backgroundColor: palette.stage,
     // A browser would zoom, select or reload under a gripping hand.
-    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
+    ...Platform.select({
+      web: {
+        touchAction: 'none',
+        userSelect: 'none',
+        WebkitTouchCallout: 'none',
+      },
+    }),
   },
   upright: { flex: 1 },
   hints: {

@@ -17,6 +17,8 @@ const keepAwake: Screen['keepAwake'] = report => {
   return () => holding.abort();
 };
 
+const SWITCH_MS = 1000;
+
 let wanted: Orientation | undefined;
 
 // Each call may be missing or refused, and the page then just fills its window.
@@ -35,16 +37,21 @@ async function settleFullScreen() {
 const fill: Screen['fill'] = (orientation, onEscape) => {
   const filling = new AbortController();
   const { signal } = filling;
-  // A handheld also drops full screen for Back, a call or another app.
-  function noticeEscape() {
+  let switchedAt = -Infinity;
+  const noticeSwitch = (event: Event) => (switchedAt = event.timeStamp);
+  // Full screen also ends for another tab and, on a handheld, for Back or a call.
+  function noticeEscape({ timeStamp }: Event) {
     if (document.fullscreenElement || isHandheld()) return;
-    if (document.hasFocus()) onEscape();
+    if (document.hasFocus() && timeStamp - switchedAt > SWITCH_MS) onEscape();
   }
   wanted = orientation;
   void settleFullScreen();
   // After a reload, browsers grant full screen only to a touch or a click.
   addEventListener('click', settleFullScreen, { signal });
   document.addEventListener('fullscreenchange', noticeEscape, { signal });
+  document.addEventListener('visibilitychange', noticeSwitch, { signal });
+  // A thumb that rests on a logo is a long press.
+  addEventListener('contextmenu', event => event.preventDefault(), { signal });
   return () => {
     filling.abort();
     wanted = undefined;
@@ -70,7 +77,8 @@ function nameOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent) {
 
 const onKey: Screen['onKey'] = listener => {
   function handle(event: KeyboardEvent) {
-    if (isForAControl(event)) return;
+    const isHeldSpace = event.repeat && event.key === ' ';
+    if (isHeldSpace || isForAControl(event)) return;
     if (listener(nameOf(event))) event.preventDefault();
   }
   addEventListener('keydown', handle);
