@@ -1,3 +1,0 @@
-import type { PdfViewer } from '../../services/pdfViewer';
-
-export const pdfViewer: PdfViewer = {};
