@@ -1,7 +1,10 @@
 import type { Box, Size } from '../types/scene';
 import type { Layer, Sign, SignChanges } from '../types/sign';
+import { frameOf } from './frames';
+import { newLayer } from './newLayer';
 
-export const NEW_PLACE = { x: 0.35, y: 0.35, w: 0.3, h: 0.3 };
+const NEW_TEXT: Size = { width: 320, height: 90 };
+const NEW_SQUARE: Size = { width: 160, height: 160 };
 
 /** The fields that share an axis, and so add up to 1 at most. */
 const PARTNERS = { x: 'w', w: 'x', y: 'h', h: 'y' } as const;
@@ -79,6 +82,20 @@ export const placedAt = (layer: Layer, box: Box, canvas: Size): Layer => ({
   w: share(box.width, canvas.width),
   h: share(box.height, canvas.height),
 });
+
+/** A layer to add, in the middle of the sign. */
+export function centredLayer(
+  sign: Sign,
+  id: string,
+  fields: Partial<Layer>,
+): Layer {
+  const frame = frameOf(sign);
+  const layer = newLayer(id, fields);
+  const size = layer.kind === 'text' ? NEW_TEXT : NEW_SQUARE;
+  const x = (frame.width - size.width) / 2;
+  const y = (frame.height - size.height) / 2;
+  return placedAt(layer, { x, y, ...size }, frame);
+}
 
 export const percentRange = (layer: Layer, field: PlaceField) => ({
   least: field === 'w' || field === 'h' ? 1 : 0,

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { LIMITS } from '../../constants/limits';
 import { SWATCHES } from '../../constants/swatches';
 import { newId } from '../../services/ids';
-import { NEW_PLACE } from '../../sign/layerEdits';
+import { centredLayer } from '../../sign/layerEdits';
 import { textColourOf } from '../../sign/looks';
-import { newLayer } from '../../sign/newLayer';
 import { useAppDispatch } from '../../store/hooks';
 import { noticeShown } from '../../store/slices/noticeSlice';
 import type { Layer } from '../../types/sign';
@@ -21,7 +20,7 @@ function choicesFor({
   chooseLogo,
 }: LayerEditor): MenuAction[] {
   const add = (fields: Partial<Layer>) => () =>
-    put(newLayer(newId(), { ...NEW_PLACE, ...fields }));
+    put(centredLayer(sign, newId(), fields));
   const look = { fontFamily: sign.fontFamily, colour: textColourOf(sign) };
   const unplaced = (['name', 'detail'] as const).filter(
     role => !layers.some(layer => layer.role === role),

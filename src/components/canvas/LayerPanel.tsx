@@ -16,9 +16,7 @@ export function LayerPanel({ editor }: { editor: LayerEditor }) {
   return (
     <>
       <View style={styles.layers}>
-        <View style={styles.chips}>
-          <LayerChips editor={editor} />
-        </View>
+        <LayerChips editor={editor} />
         <AddLayerButton editor={editor} />
       </View>
       <Form key={selected?.id}>
@@ -55,5 +53,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.page,
     paddingBottom: SPACE.xs,
   },
-  chips: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { keyOf } from '../../services/library/entries';
 import { withoutReferences } from '../../services/library/references';
-import { asCustom, NEW_PLACE, withLayer } from '../../sign/layerEdits';
-import { newLayer } from '../../sign/newLayer';
+import { asCustom, centredLayer, withLayer } from '../../sign/layerEdits';
 import type { Sign, SignChanges } from '../../types/sign';
 import {
   editMade,
@@ -60,7 +59,7 @@ export const setLayerLogo =
     const layers = (await dispatch(prepareScenes([sign]))).layersOf(sign);
     const layer =
       layers.find(({ id }) => id === layerId) ??
-      newLayer(layerId, { ...NEW_PLACE, kind: 'logo' });
+      centredLayer(sign, layerId, { kind: 'logo' });
     const slot = layer.role === 'logo2' ? 1 : 0;
     const changes = layer.role
       ? { logoIds: sign.logoIds.toSpliced(slot, 1, logoId) }
