@@ -42,7 +42,8 @@ export function AddNamesScreen({ navigation, route }: ScreenProps<'AddNames'>) {
     file?.text ?? typed,
   );
   const { entries, tick } = useTicks(guests, deckId);
-  const { title, setTitle, setDesign, signFor } = useNewSigns(deckId);
+  const { title, setTitle, setDesign, fieldsFor, previewOf } =
+    useNewSigns(deckId);
   const ticked = useMemo(
     () => entries.filter(entry => entry.isTicked),
     [entries],
@@ -53,7 +54,7 @@ export function AddNamesScreen({ navigation, route }: ScreenProps<'AddNames'>) {
   const add = async () => {
     setSaving('busy');
     try {
-      await dispatch(addNames(deck, ticked.map(signFor)));
+      await dispatch(addNames(deck, ticked.map(fieldsFor)));
       navigation.popTo('DeckEditor', { deckId });
     } catch {
       setSaving('failed');
@@ -71,7 +72,7 @@ export function AddNamesScreen({ navigation, route }: ScreenProps<'AddNames'>) {
         onType={setTyped}
         onFile={setFile}
       />
-      <DesignButton example={signFor(ticked[0])} onPick={setDesign} />
+      <DesignButton example={previewOf(ticked[0])} onPick={setDesign} />
       <TitleFields value={title} onChange={setTitle} />
       {list && columns && (
         <ColumnFields
@@ -95,7 +96,7 @@ export function AddNamesScreen({ navigation, route }: ScreenProps<'AddNames'>) {
         )}
         <GuestRows
           entries={entries}
-          readOut={guest => fullName(signFor(guest))}
+          readOut={guest => fullName(previewOf(guest))}
           onTick={tick}
         >
           {!isSideBySide && form}
