@@ -25,7 +25,7 @@ function relativePath(commands: PathCommand[]): string {
   return path;
 }
 
-function layersOf(glyph: FontGlyph) {
+function pathsOf(glyph: FontGlyph) {
   if (!glyph.layers) return [{ path: glyph.path, colour: undefined }];
   return (
     glyph.layers
@@ -49,7 +49,7 @@ export function readGlyph(
   key: string,
   unitsPerEm: number,
 ): Glyph {
-  const layers = layersOf(glyph).filter(({ path }) => path.commands.length);
+  const layers = pathsOf(glyph).filter(({ path }) => path.commands.length);
   const boxes = layers.map(({ path }) => path.bbox);
   const outermost = (pick: typeof Math.min, side: keyof Glyph['bounds']) =>
     boxes.length ? pick(...boxes.map(box => box[side])) : 0;

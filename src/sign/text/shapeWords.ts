@@ -92,8 +92,8 @@ export function shapeWords(
   fonts: Fonts,
 ): ShapedWord[] {
   const levels = levelsOf(text);
-  const runsOf = (clusters: Cluster[], titleEnd: number): Run[] =>
-    piecesOf(clusters, levels, titleEnd).map(piece => {
+  const runsOf = (clusters: Cluster[]): Run[] =>
+    piecesOf(clusters, levels, nameStart).map(piece => {
       const typeface = fonts.get(faceOf(piece.family, bold));
       const shaped = typeface.shape(
         piece.text,
@@ -104,9 +104,9 @@ export function shapeWords(
 
   return words.map(word => {
     const { start, end, clusters } = word;
-    const runs = runsOf(clusters, nameStart);
-    const space = word.space ? runsOf([word.space], 0) : [];
-    const gap = space[0]?.shaped.advance ?? 0;
+    const runs = runsOf(clusters);
+    const space = word.space ? runsOf([word.space]) : [];
+    const gap = extentOf(space).advance;
     return { start, end, runs, space, gap, extent: extentOf(runs) };
   });
 }
