@@ -1,4 +1,4 @@
-import { logoIdsOf } from '../../services/library/references';
+import { logoIdsOf } from '../../sign/newSign';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSigns } from '../../store/slices/signsSlice';
 import { deleteItems } from '../../store/thunks/deleteItems';

@@ -3,22 +3,25 @@ import { PhotosDenied } from '../../services/imageSources';
 import { IMPORT_FAILED } from '../../store/thunks/logos';
 import { messageFor } from '../../types/refusal';
 import { Button, IconButton, Message } from '../common';
+import type { ImportFailure } from './useLogoImport';
 
 interface Props {
   isBusy: boolean;
-  failure: unknown;
+  failure?: ImportFailure;
   dismiss(): void;
 }
 
 export function ImportStatus({ isBusy, failure, dismiss }: Props) {
   if (isBusy) return <Message tone="primary" text="Importing…" />;
   if (!failure) return null;
+  const { error, fileName } = failure;
+  const message = messageFor(error, IMPORT_FAILED);
   return (
     <>
-      <Message text={messageFor(failure, IMPORT_FAILED)}>
+      <Message text={fileName ? `${fileName}: ${message}` : message}>
         <IconButton label="Dismiss" icon="close" onPress={dismiss} />
       </Message>
-      {failure instanceof PhotosDenied && (
+      {error instanceof PhotosDenied && (
         <Button
           label="Open settings"
           icon="settings-outline"

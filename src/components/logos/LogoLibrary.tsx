@@ -24,12 +24,13 @@ export function LogoLibrary({ onPick }: Props) {
   const { logos, listing, isLibraryEmpty, query, setQuery, folder, setFolder } =
     useLogoFilter();
   const [sheet, setSheet] = useState<'sources' | 'link'>();
-  const openSources = () => setSheet('sources');
   const close = () => setSheet(undefined);
 
   const showImported = useCallback(
     (logo: Logo) => {
       setQuery('');
+      // A drop or a paste has answered that sheet's question.
+      setSheet(open => (open === 'sources' ? undefined : open));
       dispatch(noticeShown({ text: `Added “${logo.name}”` }));
     },
     [dispatch, setQuery],
@@ -38,6 +39,11 @@ export function LogoLibrary({ onPick }: Props) {
     folder,
     onPick ?? showImported,
   );
+
+  function openSources() {
+    status.dismiss();
+    setSheet('sources');
+  }
 
   return (
     <View style={styles.library}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { logoIdsOf } from '../../services/library/references';
+import { logoIdsOf } from '../../sign/newSign';
 import { logoSlotCount } from '../../sign/templates';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLogo } from '../../store/slices/logosSlice';

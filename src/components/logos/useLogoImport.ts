@@ -12,7 +12,13 @@ import { useDroppedImages } from '../transfer/useDroppedImages';
 export type ImportImage = (
   source: Logo['source'],
   coming: OutsideFile | Promise<OutsideFile | null>,
-) => void;
+) => Promise<void>;
+
+export interface ImportFailure {
+  error: unknown;
+  /** Says which it was, when several files were dropped. */
+  fileName?: string;
+}
 
 /** Imports into `folder`, also what is dropped or pasted on the screen. */
 export function useLogoImport(
@@ -23,20 +29,19 @@ export function useLogoImport(
   const navigation = useNavigation();
   const { imageSources } = useServices();
   const [running, setRunning] = useState(0);
-  const [failure, setFailure] = useState<unknown>();
+  const [failure, setFailure] = useState<ImportFailure>();
   const dismiss = () => setFailure(undefined);
 
   const importImage: ImportImage = useCallback(
     async (source, coming) => {
       let file;
-      setFailure(undefined);
       try {
         file = await coming;
         if (!file) return;
         setRunning(count => count + 1);
         onImported(await dispatch(importLogo(file, source, folder)));
       } catch (error) {
-        if (navigation.isFocused()) setFailure(error);
+        if (navigation.isFocused()) setFailure({ error, fileName: file?.name });
         else dispatch(problemShown(error, IMPORT_FAILED));
       } finally {
         if (file) setRunning(count => count - 1);
