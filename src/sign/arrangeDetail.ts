@@ -3,6 +3,7 @@ import type { Layer, Sign } from '../types/sign';
 import { twoRows } from './boxes';
 import { fieldSource, paragraphOf, type Materials } from './content';
 import { largestFontOn, pointOn, roomOf, shortSideOf } from './frames';
+import type { Fit } from './text/fit';
 import { fitText } from './text/layOutText';
 
 /** A layer with its place on one frame. */
@@ -18,7 +19,8 @@ const OF_SHORT_SIDE = 0.14;
 const OF_WIDTH = 0.1;
 const OF_HEIGHT = 0.24;
 // The gap above it, in its own ems.
-const GAP = 0.6;
+const GAP = 0.5;
+const DESCENT = 0.2;
 
 /** The second line's layer, with the height of its ink and the gap above it. */
 export function fitDetail(
@@ -56,6 +58,10 @@ export const maxFontSizeOf = ({ fontSize }: Layer, frame: Frame): number =>
     fontSize === 'auto' ? Infinity : fontSize * pointOn(frame),
   );
 
+/** Kept clear where there is room, so that "Ng" and "Kofi" stand alike. */
+const unusedDescent = ({ stack, fontSize }: Fit) =>
+  Math.max(0, DESCENT - (stack.rows.at(-1)?.bottom ?? 0)) * fontSize;
+
 /** Shares a name's box with the second line, the two centred as one group. */
 export function nameWithDetail(
   sign: Sign,
@@ -77,14 +83,12 @@ export function nameWithDetail(
   const nameSize = fitAbove(roomiest)?.fontSize;
   const detail = fitDetail(sign, name, frame, materials, nameSize) ?? roomiest;
   const fitted = fitAbove(detail);
-  const [upper, lower] = fitted
-    ? twoRows(
-        box,
-        fitted.stack.height * fitted.fontSize,
-        detail.gap,
-        detail.height,
-      )
-    : twoRows(box, 0, 0, detail.height);
+  const height = fitted ? fitted.stack.height * fitted.fontSize : 0;
+  const gap = Math.min(
+    fitted ? detail.gap + unusedDescent(fitted) : 0,
+    box.height - height - detail.height,
+  );
+  const [upper, lower] = twoRows(box, height, gap, detail.height);
   return [
     { layer, box: upper },
     { layer: detail.layer, box: lower },

@@ -10,6 +10,8 @@ const LOGO_SIDE = 0.56;
 const LOGO_SHARE = 0.26;
 // A wider logo would be a speck beside the name, so it goes above it.
 const WIDEST_BESIDE = 1.5;
+// Of the room's width. With less, a logo reads as the name's first letter.
+const GAP_BESIDE = 0.045;
 // The most of the room's width that a logo above the name takes.
 const WIDEST_ABOVE = 0.85;
 // An upright sign has height to spare. This much of it goes above the logo.
@@ -25,9 +27,10 @@ export function logoWithName(room: Box, aspect: number): [Box, Box] {
       Math.min(ideal, room.height) * aspect,
       LOGO_SHARE * room.width,
     );
+    const taken = width + Math.max(gap, GAP_BESIDE * room.width);
     return [
       { ...room, width },
-      { ...room, x: room.x + width + gap, width: room.width - width - gap },
+      { ...room, x: room.x + taken, width: room.width - taken },
     ];
   }
   const height = Math.min(

@@ -91,6 +91,17 @@ test('the second line is drawn, and never outshouts the name', () => {
   });
 });
 
+test('on capped cards, baselines are level with or without descenders', () => {
+  const card = { width: 842, height: 297, maxFontSize: 80 };
+  const baselinesOf = nameText =>
+    sceneOf(aSign('a', { nameText, detailText: 'Acme' }), card).items.map(
+      item => item.lines[0].glyphs[0].y,
+    );
+  expect(baselinesOf('Emeka Ng')).toEqual(
+    baselinesOf('Emeka Ek').map(y => expect.closeTo(y, -0.5)),
+  );
+});
+
 test('a scene uses only the fonts that its sign was said to need', () => {
   fc.assert(
     fc.property(anySign, fc.boolean(), (sign, placeholder) => {
