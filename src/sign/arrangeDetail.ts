@@ -20,6 +20,9 @@ const OF_WIDTH = 0.1;
 const OF_HEIGHT = 0.24;
 // The gap above it, in its own ems.
 const GAP = 0.5;
+// Each further line of it takes room from the name.
+const GAIN_PER_LINE = 1.35;
+// The depth of a descender, in the name's ems.
 const DESCENT = 0.2;
 
 /** The second line's layer, with the height of its ink and the gap above it. */
@@ -32,7 +35,7 @@ export function fitDetail(
 ) {
   const source = fieldSource('detail', layer.fontFamily);
   const fitted = fitText(
-    paragraphOf(sign, source),
+    { ...paragraphOf(sign, source), gainPerLine: GAIN_PER_LINE },
     { width: box.width, height: OF_HEIGHT * box.height },
     Math.min(
       OF_NAME_SIZE * nameSize,

@@ -14,7 +14,7 @@ export interface Materials {
   placeholder?: boolean;
 }
 
-export const NAME_PLACEHOLDER = 'Guest name';
+const NAME_PLACEHOLDER = 'Guest name';
 export const LOGO_PLACEHOLDER = 'Logo';
 
 const PLATE_PADDING = 0.14;

@@ -1,7 +1,7 @@
 import type { PlacedGlyph } from '../types/scene';
 
 /** The props of one SVG path. */
-export interface Outline {
+interface Outline {
   d: string;
   fill: string;
   transform: string;

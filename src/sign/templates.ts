@@ -1,6 +1,6 @@
 import type { Sign, TemplateId } from '../types/sign';
 
-export interface Template {
+interface Template {
   id: Exclude<TemplateId, 'custom'>;
   label: string;
   logoSlots: number;

@@ -3,7 +3,7 @@ import type { Sign, TitleLang } from '../types/sign';
 /** A title before the name is this much of the name's size. */
 export const TITLE_SCALE = 0.6;
 
-export interface TitlePreset {
+interface TitlePreset {
   values: string[];
   position: Sign['titlePosition'];
 }

@@ -6,17 +6,13 @@ import { Message, useServices } from '../common';
 
 const MOST_NAMED = 12;
 
-/** The characters on these signs that no font has. */
-export function useMissingCharacters(signs: Sign[]): string[] {
+/** Names the characters on these signs that no font has, if there are any. */
+export function MissingCharacters({ signs }: { signs: Sign[] }) {
   const { language } = useServices().locale;
-  return useMemo(() => {
+  const missing = useMemo(() => {
     const texts = signs.flatMap(sign => paragraphsOf(sign));
     return fontNeedsOf(texts, language).missing;
   }, [signs, language]);
-}
-
-export function MissingCharacters({ signs }: { signs: Sign[] }) {
-  const missing = useMissingCharacters(signs);
   if (missing.length === 0) return null;
   const named = missing.slice(0, MOST_NAMED).join(' ');
   const unnamed = missing.length - MOST_NAMED;

@@ -7,7 +7,7 @@ export interface StyledText {
   bold: boolean;
 }
 
-export interface FontNeeds {
+interface FontNeeds {
   /** The fonts to load before the texts can be laid out. */
   faces: Face[];
   /** The characters that no font has. */

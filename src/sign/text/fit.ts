@@ -29,7 +29,12 @@ function search(words: ShapedWord[], room: Size, most: number, count: number) {
 }
 
 /** Breaks words into the lines that give the largest letters, up to `most`. */
-export function fit(words: ShapedWord[], room: Size, most: number): Fit {
+export function fit(
+  words: ShapedWord[],
+  room: Size,
+  most: number,
+  gainPerLine = GAIN_PER_LINE,
+): Fit {
   function sized(lines: Lines): Fit {
     const set = stack(lines);
     const size = Math.min(room.width / set.width, room.height / set.height);
@@ -52,9 +57,9 @@ export function fit(words: ShapedWord[], room: Size, most: number): Fit {
 
   let best = sized([words]);
   for (let count = 2; count <= Math.min(MAX_LINES, words.length); count++) {
-    if (best.fontSize * GAIN_PER_LINE > most) break;
+    if (best.fontSize * gainPerLine > most) break;
     const taller = bestIn(count);
-    if (taller.fontSize >= best.fontSize * GAIN_PER_LINE) best = taller;
+    if (taller.fontSize >= best.fontSize * gainPerLine) best = taller;
   }
   return best;
 }

@@ -10,7 +10,10 @@ import { shapeWords } from './shapeWords';
 import { splitWords } from './splitWords';
 import { rowOf } from './stack';
 
-export type Paragraph = Wording & StyledText;
+export interface Paragraph extends Wording, StyledText {
+  /** How much larger another line must make the letters to be worth taking. */
+  gainPerLine?: number;
+}
 
 function shapedWordsOf(paragraph: Paragraph, fonts: Fonts, whole?: string) {
   const { text, fontFamily } = paragraph;
@@ -28,7 +31,9 @@ export function fitText(
 ): Fit | undefined {
   const words = shapedWordsOf(paragraph, fonts);
   const canDraw = words.length > 0 && room.width > 0 && room.height > 0;
-  return canDraw ? fit(words, room, maxFontSize) : undefined;
+  return canDraw
+    ? fit(words, room, maxFontSize, paragraph.gainPerLine)
+    : undefined;
 }
 
 /** The stages in order: fonts, words, shaping, fit, placing. */
