@@ -2,7 +2,8 @@ import { button, expect, field, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { storedRecords } from './support/library';
 
-const word = page => page.getByRole('img').getAttribute('aria-label');
+const card = page => page.getByRole('img', { name: /./ });
+const word = page => card(page).getAttribute('aria-label');
 const score = (page, name) => page.getByRole('listitem', { name });
 
 test('Acceptance 10: Charades', async ({ page }) => {
@@ -82,8 +83,8 @@ test('a word list is created, played, edited and deleted', async ({ page }) => {
   const seen = [];
   while (seen.length < 2) {
     seen.push(await word(page));
-    const room = await page.getByRole('img').boundingBox();
-    const ink = await page.getByRole('img').locator('path').boundingBox();
+    const room = await card(page).boundingBox();
+    const ink = await card(page).locator('path').boundingBox();
     expect(ink.width / room.width).toBeGreaterThan(0.85);
     expect(ink.width / room.width).toBeLessThan(1);
     await button(page, 'Skip').tap();

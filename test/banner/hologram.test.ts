@@ -66,7 +66,9 @@ test('the columns rebuild the picture, the same way on both strokes', () => {
   });
   fc.assert(
     fc.property(swings, swing => {
-      const { frames } = wave(swing);
+      // A slanted grip takes four strokes to measure.
+      const from = swing.slant ? 4.5 * swing.strokeMs : 0;
+      const frames = wave(swing).frames.filter(({ time }) => time > from);
       expect(exposure(frames.filter(f => f.isRightward))).toEqual(PICTURE);
       expect(exposure(frames.filter(f => !f.isRightward))).toEqual(PICTURE);
     }),

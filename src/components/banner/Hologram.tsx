@@ -24,6 +24,8 @@ import { TileView } from './TileView';
 
 /** A line is drawn this narrow and then stretched, to keep its bitmap small. */
 const DRAWN_WIDTH = COLUMNS * 6;
+/** A frame is seen about a frame and a half after it is drawn, and the hand moves on. */
+const SCREEN_LAG_MS = 25;
 
 interface Props {
   banner: BannerPreset;
@@ -42,7 +44,9 @@ export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
   const height = (banner.fontSize / 100) * frame.height;
   const width = columnWidthFor(height);
 
-  const shown = useDerivedValue(() => columnAt(clock.get(), swing.get()));
+  const shown = useDerivedValue(() =>
+    columnAt(clock.get() + SCREEN_LAG_MS, swing.get()),
+  );
   useAnimatedReaction(
     () => shown.get()?.line,
     (line, last) => {
