@@ -3,11 +3,7 @@ import { hologramLines } from '../../src/play/banner/hologram';
 import { shortLines } from '../../src/play/banner/lines';
 import { stripOf } from '../../src/play/banner/strip';
 import { LANDSCAPE, PORTRAIT } from '../../src/sign/frames';
-import { layOutLine } from '../../src/sign/text/layOutText';
-import { diskFonts } from '../support/scenes';
-
-const setterFor = text => (part, size) =>
-  layOutLine({ text, fontFamily: 'Inter', bold: true }, part, size, diskFonts);
+import { setterFor } from './setter';
 
 const strip = (text, direction, frame, fontSize = 100) =>
   stripOf({ text, direction, fontSize }, frame, setterFor(text));

@@ -80,7 +80,7 @@ export function SpeedAndSize({ banner, onChange }: Props) {
 const MODE_HELP = {
   tilt: 'Lean the phone to one side to send the text that way. Lean further to speed it up.',
   hologram:
-    'Writes the text in the air, a word at a time. Short words read best.',
+    'Wave the phone in the dark to write the text in the air, a word at a time. Short words read best.',
 };
 
 export function ModeHelp(props: { banner: BannerPreset; onTap(): void }) {

@@ -1,16 +1,18 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
-import { swingAfter } from '../../play/banner/swing';
+import { isSwinging, swingAfter } from '../../play/banner/swing';
 import { tiltAfter } from '../../play/banner/tilt';
 import { SPACE } from '../../theme';
 import type { BannerPreset } from '../../types/banner';
 import type { Frame } from '../../types/scene';
 import { Message } from '../common';
+import { Hint } from '../display/Hint';
 import { FontFailure, useLineSetter } from '../sign';
 import { Backdrop } from './Backdrop';
 import { Hologram } from './Hologram';
 import { Ticker } from './Ticker';
+import { useAnimatedState } from './useAnimatedState';
 import { useSensor } from './useSensor';
 
 interface Props {
@@ -38,8 +40,12 @@ export function BannerView({ banner, frame }: Props) {
   const tilt = useSensor(mode === 'tilt', tiltAfter);
   const swing = useSensor(mode === 'hologram', swingAfter);
   const drawing = setLine && { banner, frame, setLine };
-  // Without a sensor the message still gets across, by scrolling.
-  const isHologram = mode === 'hologram' && !swing.isUnavailable;
+  // Until it is waved, or without a sensor, a hologram scrolls like any banner.
+  const isWaved = useAnimatedState(false, () => {
+    'worklet';
+    return isSwinging(swing.state.get());
+  });
+  const lacksSensor = tilt.isUnavailable || swing.isUnavailable;
 
   if (retry) return <FontFailure retry={retry} />;
   return (
@@ -51,16 +57,21 @@ export function BannerView({ banner, frame }: Props) {
         style={[styles.banner, { backgroundColor: colours[1] }]}
       >
         <Backdrop banner={banner} frame={frame} clock={clock} />
-        {drawing && !isHologram && <Ticker {...drawing} tilt={tilt.value} />}
-        {drawing && isHologram && (
-          <Hologram {...drawing} swing={swing.value} clock={clock} />
+        {drawing && !isWaved && <Ticker {...drawing} tilt={tilt.state} />}
+        {drawing && isWaved && (
+          <Hologram {...drawing} swing={swing.state} clock={clock} />
         )}
       </View>
-      {(tilt.isUnavailable || swing.isUnavailable) && (
-        <View style={[StyleSheet.absoluteFill, styles.notice, frame.insets]}>
-          <Message tone="warning" text="Motion sensor unavailable" />
-        </View>
-      )}
+      <View style={[StyleSheet.absoluteFill, styles.notices, frame.insets]}>
+        {mode === 'hologram' && !lacksSensor && !isWaved && (
+          <Hint text="Wave the phone from side to side" />
+        )}
+        {lacksSensor && (
+          <View style={styles.warning}>
+            <Message tone="warning" text="Motion sensor unavailable" />
+          </View>
+        )}
+      </View>
     </>
   );
 }
@@ -68,8 +79,9 @@ export function BannerView({ banner, frame }: Props) {
 const styles = StyleSheet.create({
   // A touch that began on a tile would be lost when the tile is unmounted.
   banner: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
-  notice: {
-    maxWidth: 280,
+  warning: { width: 250 },
+  notices: {
+    alignItems: 'center',
     justifyContent: 'flex-end',
     padding: SPACE.s,
     pointerEvents: 'none',

@@ -1,12 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
   columnAt,
   COLUMNS,
@@ -14,13 +12,12 @@ import {
   hologramLines,
 } from '../../play/banner/hologram';
 import type { SetLine } from '../../play/banner/lines';
-import { isSwinging, type Swing } from '../../play/banner/swing';
-import { SPACE } from '../../theme';
+import type { Swing } from '../../play/banner/swing';
 import type { BannerPreset } from '../../types/banner';
 import type { Frame } from '../../types/scene';
-import { Text } from '../common';
 import { LAYER } from './layer';
 import { TileView } from './TileView';
+import { useAnimatedState } from './useAnimatedState';
 
 /** A line is drawn this narrow and then stretched, to keep its bitmap small. */
 const DRAWN_WIDTH = COLUMNS * 6;
@@ -39,20 +36,17 @@ interface Props {
 export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
   const { text, colours } = banner;
   const lines = useMemo(() => hologramLines(text, setLine), [text, setLine]);
-  const [lineCount, setLineCount] = useState(0);
-  const tile = lines[lineCount % lines.length];
   const height = (banner.fontSize / 100) * frame.height;
   const width = columnWidthFor(height);
 
   const shown = useDerivedValue(() =>
     columnAt(clock.get() + SCREEN_LAG_MS, swing.get()),
   );
-  useAnimatedReaction(
-    () => shown.get()?.line,
-    (line, last) => {
-      if (line !== undefined && line !== last) scheduleOnRN(setLineCount, line);
-    },
-  );
+  const line = useAnimatedState(0, () => {
+    'worklet';
+    return shown.get()?.line ?? 0;
+  });
+  const tile = lines[line % lines.length];
   const behindSlit = useAnimatedStyle(() => {
     const column = shown.get()?.column ?? null;
     return {
@@ -63,9 +57,6 @@ export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
       ],
     };
   });
-  const untilWaved = useAnimatedStyle(() => ({
-    opacity: isSwinging(swing.get()) ? 0 : 1,
-  }));
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]}>
@@ -81,11 +72,6 @@ export function Hologram({ banner, frame, setLine, swing, clock }: Props) {
           )}
         </Animated.View>
       </View>
-      <Animated.View style={[styles.prompt, untilWaved]}>
-        <Text variant="heading" centred style={{ color: colours[0] }}>
-          In the dark, wave the phone from side to side
-        </Text>
-      </Animated.View>
     </View>
   );
 }
@@ -96,5 +82,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  prompt: { position: 'absolute', padding: SPACE.l },
 });

@@ -1,12 +1,10 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import Animated, {
-  useAnimatedReaction,
   useAnimatedStyle,
   useFrameCallback,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import type { SetLine } from '../../play/banner/lines';
 import { emsMoved } from '../../play/banner/scroll';
 import { stripOf, type Strip } from '../../play/banner/strip';
@@ -15,6 +13,7 @@ import type { BannerPreset } from '../../types/banner';
 import type { Frame } from '../../types/scene';
 import { LAYER } from './layer';
 import { TileView } from './TileView';
+import { useAnimatedState } from './useAnimatedState';
 
 interface Props {
   banner: BannerPreset;
@@ -32,7 +31,10 @@ export function Ticker({ banner, frame, setLine, tilt }: Props) {
   );
   const { em, start, tileLength } = strip;
   const offset = useSharedValue(start);
-  const [first, setFirst] = useState(Math.floor(start / tileLength));
+  const first = useAnimatedState(Math.floor(start / tileLength), () => {
+    'worklet';
+    return Math.floor(offset.get() / tileLength);
+  });
 
   useEffect(() => offset.set(strip.start), [offset, strip]);
   useFrameCallback(
@@ -47,12 +49,6 @@ export function Ticker({ banner, frame, setLine, tilt }: Props) {
       },
       [direction, speed, em, offset, tilt],
     ),
-  );
-  useAnimatedReaction(
-    () => Math.floor(offset.get() / tileLength),
-    (place, last) => {
-      if (place !== last) scheduleOnRN(setFirst, place);
-    },
   );
 
   return Array.from({ length: strip.tilesInView + 2 }, (_, index) => (

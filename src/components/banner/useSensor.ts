@@ -12,30 +12,30 @@ export function useSensor<State>(
   follow: (last: State | null, reading: Reading, isLandscape: boolean) => State,
 ) {
   const { motion } = useServices();
-  const value = useSharedValue<State | null>(null);
+  const state = useSharedValue<State | null>(null);
   const [isSilent, setIsSilent] = useState(false);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
 
   useEffect(() => {
     if (!isNeeded) return;
-    let state: State | null = null;
+    let last: State | null = null;
     const timer = setTimeout(() => setIsSilent(true), SILENT_FOR_MS);
     const stop = motion.watch(reading => {
       // The first reading can come late, once a permission has been granted.
-      if (!state) {
+      if (!last) {
         clearTimeout(timer);
         setIsSilent(false);
       }
-      state = follow(state, reading, isLandscape);
-      value.set(state);
+      last = follow(last, reading, isLandscape);
+      state.set(last);
     });
     return () => {
       clearTimeout(timer);
       stop();
-      value.set(null);
+      state.set(null);
     };
-  }, [isNeeded, follow, isLandscape, motion, value]);
+  }, [isNeeded, follow, isLandscape, motion, state]);
 
-  return { value, isUnavailable: isNeeded && isSilent };
+  return { state, isUnavailable: isNeeded && isSilent };
 }
