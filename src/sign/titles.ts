@@ -47,8 +47,9 @@ const WORD = /[^\s.]+\.?\s*/g;
 const JOINS_DIRECTLY = /^[-,\u3040-\u9fff\uac00-\ud7af]/;
 
 const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
-const bare = (word: string) =>
-  word.replace(/[\s.]/g, '').replace('&', 'and').toLowerCase();
+// Titles compare without case, stops or the invisible marks of a pasted name.
+const plain = (text: string) => text.replace(/[.\p{Cf}]/gu, '').toLowerCase();
+const bare = (word: string) => plain(word).trim().replace('&', 'and');
 const bareWordsOf = (text: string) => wordsOf(text).map(bare);
 
 const PRESET_WORDS = bareWordsOf(
@@ -86,7 +87,6 @@ function titleBefore(title: string, name: string): Wording {
 
 function titleAfter(title: string, name: string): Wording {
   const joint = JOINS_DIRECTLY.test(title) ? '' : ' ';
-  const plain = (text: string) => text.replace(/\./g, '').toLowerCase();
   return plain(name).endsWith(plain(joint + title))
     ? { text: name }
     : { text: name + joint + title, nameEnd: name.length };

@@ -13,6 +13,8 @@ test.each([
   ['de', 'Herr', 'Dr. Weiß', 'Herr Dr. Weiß'],
   ['en', 'Dr.', 'Dr. Ben Okoro', 'Dr. Ben Okoro'],
   ['en', 'Dr.', 'DR BEN OKORO', 'DR BEN OKORO'],
+  ['en', 'Dr.', '\u202aDr. Okoro', '\u202aDr. Okoro'],
+  ['ja', '様', '山田様\u200b', '山田様\u200b'],
   ['en', 'Dr.', 'Dr.Okoro', 'Dr.Okoro'],
   ['en', 'Dr.', 'Prof. Dr. Okoro', 'Prof. Dr. Okoro'],
   ['en', 'Mr.', 'Mr. & Mrs. Smith', 'Mr. & Mrs. Smith'],
