@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { contain, inset } from '../../sign/boxes';
 import { frameOf } from '../../sign/frames';
-import { asCustom, boxOn, withLayer } from '../../sign/layerEdits';
+import { boxOn } from '../../sign/layerEdits';
 import { SPACE } from '../../theme';
 import type { Size } from '../../types/scene';
 import { useMeasuredSize } from '../common';
-import { FontFailure, SceneView, useScene } from '../sign';
+import { FontFailure, useScene } from '../sign';
+import { LayeredScene } from './LayeredScene';
 import { Marks } from './Marks';
 import { useLayerDrag } from './useLayerDrag';
 import type { LayerEditor } from './useLayerEditor';
@@ -15,24 +16,26 @@ import type { LayerEditor } from './useLayerEditor';
 const MARGIN = SPACE.page;
 
 function Surface({ editor, room }: { editor: LayerEditor; room: Size }) {
-  const { sign, layers } = editor;
-  const frame = frameOf(sign);
+  const frame = frameOf(editor.sign);
   const canvas = contain(frame, inset({ x: 0, y: 0, ...room }, MARGIN));
   const { draft, handlers } = useLayerDrag(editor, canvas);
-  const shown = useMemo(
-    () =>
-      draft ? { ...sign, ...asCustom(withLayer(layers, draft.layer)) } : sign,
-    [sign, layers, draft],
-  );
-  const { scene, retry } = useScene(shown, frame, { placeholder: true });
+  const { scene, retry } = useScene(editor.sign, frame, { placeholder: true });
+  // The last picture stays while a newly chosen font loads.
+  const [shown, setShown] = useState(scene);
+  if (scene && scene !== shown) setShown(scene);
   const selected = draft?.layer ?? editor.selected;
   if (retry) return <FontFailure retry={retry} />;
   return (
     <View testID="canvas" style={styles.surface} {...handlers}>
       <View style={styles.drawing}>
-        <View style={{ left: canvas.x, top: canvas.y, width: canvas.width }}>
-          {scene && <SceneView scene={scene} width={canvas.width} />}
-        </View>
+        {shown && (
+          <LayeredScene
+            editor={editor}
+            scene={shown}
+            canvas={canvas}
+            dragged={draft?.layer}
+          />
+        )}
         <Marks
           room={room}
           canvas={canvas}
