@@ -2,7 +2,13 @@ import { strToU8, zipSync } from 'fflate';
 import { editSign } from '../../src/store/thunks/signs';
 import { fixtureBytes } from '../support/fixtures';
 import { aDeck, aLogo, aSign } from '../support/records';
-import { aPng, foreignFile, itemsOf } from '../support/signFiles';
+import {
+  aPng,
+  foreignFile,
+  itemsOf,
+  unzipped,
+  withoutIds,
+} from '../support/signFiles';
 import { aDevice } from './support';
 
 const signFile = name => fixtureBytes(`sign-files/${name}`);
@@ -192,3 +198,17 @@ test.each([
     expect(device.services.files.contents.size).toBe(0);
   },
 );
+
+test('the version 1 file opens with every field it holds', async () => {
+  const bytes = signFile('version-1.gbns');
+  const { items, folders } = unzipped(bytes).manifest;
+  const [signs, decks, logos] = ['sign', 'deck', 'logo'].map(wanted =>
+    items.filter(({ type }) => type === wanted).map(({ data }) => data),
+  );
+  const device = await aDevice();
+  await device.receive(bytes);
+  expect(withoutIds(device.library())).toMatchObject(
+    withoutIds({ signs, decks, logos }),
+  );
+  expect(device.library().folders).toEqual(folders);
+});
