@@ -62,8 +62,10 @@ function gestureOf(strokes: Stroke[], height: number): Gesture | undefined {
 
 function withContact(strokes: Stroke[], contact: Contact): Stroke[] {
   if (contact.phase === 'down') {
+    // iOS reports fingers that land together once for each view that they touch.
+    const others = strokes.filter(({ from }) => from.id !== contact.id);
     return [
-      ...strokes.filter(({ from }) => contact.time - from.time <= TOGETHER_MS),
+      ...others.filter(({ from }) => contact.time - from.time <= TOGETHER_MS),
       { from: contact, to: contact, hasStrayed: false },
     ];
   }

@@ -105,6 +105,11 @@ test.each([
   expect(gesturesOf(...strokes)).toEqual([]);
 });
 
+test('a two-finger tap that is reported twice over counts once', () => {
+  const fingers = [stroke(0, 0, 90, HERE), stroke(1, 0, 90, THERE)];
+  expect(gesturesOf(...fingers, ...fingers)).toEqual(['twoFingerTap']);
+});
+
 test('no grip ever exits, wherever it lands and however it slips', () => {
   const point = fc.tuple(fc.nat(400), fc.nat(HEIGHT));
   const finger = fc.record({

@@ -34,7 +34,8 @@ export function useGestures(
   function followFingers(phase: Phase, event: GestureResponderEvent) {
     for (const touch of Array.from(event.nativeEvent.changedTouches)) {
       const { identifier: id, pageX: x, pageY: y } = touch;
-      follow({ phase, id, x, y, time: event.timeStamp });
+      // Phones stamp the touch, which holds true while JavaScript is busy.
+      follow({ phase, id, x, y, time: touch.timestamp ?? event.timeStamp });
     }
   }
 
