@@ -8,7 +8,7 @@ import { useIsAppActive } from './useIsInFront';
 import { useKeepAwake } from './useKeepAwake';
 
 /** Feeds the TV from the root, so that it keeps its sign on every screen. */
-export function TvHost({ hidesBar }: { hidesBar?: boolean }) {
+export function TvHost({ hidesBar }: { hidesBar: boolean }) {
   const dispatch = useAppDispatch();
   const { tv } = useServices();
   const show = useAppSelector(selectTvShow);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { effectOf, EFFECTS } from '../../play/effects';
 import { useAppDispatch } from '../../store/hooks';
 import { editSign } from '../../store/thunks/signs';
@@ -64,12 +64,7 @@ function EffectChoice({ sign }: { sign: Sign }) {
   );
 }
 
-interface Props {
-  sign: Sign;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function EffectPicker({ sign, style }: Props) {
+export function EffectPicker({ sign }: { sign: Sign }) {
   const [isOpen, setIsOpen] = useState(false);
   const isOn = effectOf(sign) !== undefined;
   return (
@@ -78,7 +73,6 @@ export function EffectPicker({ sign, style }: Props) {
         label="Effects"
         icon={isOn ? 'sparkles' : 'sparkles-outline'}
         variant={isOn ? 'tinted' : 'secondary'}
-        style={style}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
