@@ -1,5 +1,8 @@
-import { expect, tab, test } from './support/app';
+import { aDeck, aSign } from '../test/support/records';
+import { drawnSign, expect, tab, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { DISPLAY, inkOf, isFullScreen, openDisplay } from './support/display';
+import { seedLibrary } from './support/library';
 import { touchScreen } from './support/touch';
 
 const UPRIGHT = { width: 390, height: 844 };
@@ -60,6 +63,7 @@ test('a grip leaves the sign up, and a swipe down from the top exits', async ({
   page,
 }) => {
   const sign = await openDisplay(page);
+  await expectAccessible(page);
   const touch = await touchScreen(page);
   await touch.down([15, 600]);
   await page.waitForTimeout(500);
@@ -161,6 +165,22 @@ test('with no full screen and no lock, the drawing turns, and so does its top', 
     .toBeGreaterThan(780);
 
   await (await touchScreen(page)).swipe([360, 400], [120, 400], 2);
+  await expectGallery(page);
+});
+
+test('with no full screen, Play fills the window and exits', async ({
+  page,
+}) => {
+  await removeFullScreen(page);
+  await seedLibrary(page, {
+    signs: [aSign('ana', { nameText: 'Ana' })],
+    decks: [aDeck('panel', ['ana'])],
+  });
+  await page.goto('/decks/panel/play');
+  const slide = drawnSign(page.getByTestId('stage'), 'Ana');
+  await expect.poll(() => slide.boundingBox()).toMatchObject(UPRIGHT);
+
+  await (await touchScreen(page)).tap([120, 400], [240, 420]);
   await expectGallery(page);
 });
 

@@ -1,5 +1,6 @@
 import { aSign } from '../test/support/records';
 import { button, expect, tab, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { openDisplay } from './support/display';
 import { seedLibrary, storedRecords } from './support/library';
 import { touchScreen } from './support/touch';
@@ -41,6 +42,7 @@ test('Acceptance 12: Effects', async ({ page }) => {
   await button(page, 'Effects').tap();
   await button(page, 'Air horn').tap();
   await expectFired(page, { seconds: AIR_HORN_SECONDS, sounds: 1, bursts: 1 });
+  await expectAccessible(page);
   await button(page, 'Done').tap();
   await expect
     .poll(() => storedRecords(page, 'signs'))
