@@ -22,7 +22,7 @@ const wordsOf = (sign: Sign) => [
 
 const searchTexts = new WeakMap<GalleryItem, string>();
 
-function searchTextOf(item: GalleryItem): string {
+export function searchTextOf(item: GalleryItem): string {
   const text =
     searchTexts.get(item) ??
     fold([item.title, ...(isDeck(item) ? [] : wordsOf(item))].join('\n'));

@@ -17,6 +17,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
   busy?: boolean;
+  /** Takes the room that is left in its row. */
+  grows?: boolean;
 }
 
 function useVariant(variant: keyof typeof VARIANTS) {
@@ -30,6 +32,7 @@ export function Button({
   icon,
   variant = 'primary',
   busy,
+  grows,
   disabled,
   style,
   ...rest
@@ -40,7 +43,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, grows && styles.grows, { backgroundColor }, style]}
       {...rest}
     >
       {busy && <ActivityIndicator color={color} aria-hidden />}
@@ -58,7 +61,7 @@ export function IconButton({
   variant = 'plain',
   style,
   ...rest
-}: Omit<Props, 'busy'> & { icon: IconName }) {
+}: Omit<Props, 'busy' | 'grows'> & { icon: IconName }) {
   const { ink, backgroundColor } = useVariant(variant);
   return (
     <Touchable
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: 14,
   },
+  grows: { flex: 1 },
   label: { flexShrink: 1, fontWeight: '700' },
   iconButton: {
     width: TOUCH_TARGET,

@@ -33,14 +33,14 @@ export function ConfirmSheet({ canConfirm = true, children, ...props }: Props) {
               <Button
                 label="Cancel"
                 variant="secondary"
-                style={styles.button}
+                grows
                 onPress={props.onClose}
               />
               <Button
                 label={props.confirmLabel}
                 variant={props.isDestructive ? 'danger' : 'primary'}
                 disabled={!canConfirm}
-                style={styles.button}
+                grows
                 onPress={confirm}
               />
             </View>
@@ -53,5 +53,4 @@ export function ConfirmSheet({ canConfirm = true, children, ...props }: Props) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACE.s, marginTop: SPACE.xs },
-  button: { flex: 1 },
 });

@@ -1,4 +1,6 @@
+import type { KeyboardEvent } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -6,12 +8,25 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
+  onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button that shows pressed and disabled. */
 export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+  // react-native-web lets Space press a button, but not a checkbox.
+  const keys = Platform.OS === 'web' &&
+    rest.role === 'checkbox' && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ' || disabled) return;
+        event.preventDefault();
+        rest.onPress?.();
+      },
+    };
   return (
     <Pressable
       role="button"
@@ -21,6 +36,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...keys}
       {...rest}
     />
   );
