@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectFolderNames } from '../../store/slices/logoFoldersSlice';
-import { replaceFolder } from '../../store/thunks/logoFolders';
-import { SPACE } from '../../theme';
-import { ActionMenu, Chip, ChipRow, ConfirmSheet, IconButton } from '../common';
-import { FolderNameSheet } from './FolderNameSheet';
+import { SPACE, useLayout } from '../../theme';
+import { Chip, ChipRow, IconButton } from '../common';
+import { FolderMenu, type FolderStep } from './FolderMenu';
 
 interface Props {
   /** Null stands for all logos. */
@@ -13,17 +12,16 @@ interface Props {
   onChange(folder: string | null): void;
 }
 
-/** Filters by folder, and makes, renames and removes folders. */
 export function FolderChips({ folder, onChange }: Props) {
-  const dispatch = useAppDispatch();
   const names = useAppSelector(selectFolderNames);
-  const [sheet, setSheet] = useState<'new' | 'menu' | 'rename' | 'remove'>();
-  const close = () => setSheet(undefined);
+  const [step, setStep] = useState<FolderStep>();
+  // A mouse can't drag a row sideways.
+  const scrolls = !useLayout().isWide;
 
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
-        <ChipRow label="Folders" scrolls>
+        <ChipRow label="Folders" scrolls={scrolls}>
           <Chip label="All" selected={!folder} onPress={() => onChange(null)} />
           {names.map(name => (
             <Chip
@@ -33,61 +31,28 @@ export function FolderChips({ folder, onChange }: Props) {
               onPress={() => onChange(name)}
               onLongPress={() => {
                 onChange(name);
-                setSheet('menu');
+                setStep('menu');
               }}
             />
           ))}
-          <Chip label="New folder" icon="add" onPress={() => setSheet('new')} />
+          <Chip label="New folder" icon="add" onPress={() => setStep('new')} />
         </ChipRow>
       </View>
-      {sheet === 'new' && (
-        <FolderNameSheet onNamed={onChange} onClose={close} />
+      {names.length > 0 && (
+        <IconButton
+          label="More for folders"
+          icon="ellipsis-horizontal"
+          variant="secondary"
+          onPress={() => setStep('menu')}
+        />
       )}
-      {folder !== null && (
-        <>
-          <IconButton
-            label={`More for folder ${folder}`}
-            icon="ellipsis-horizontal"
-            variant="secondary"
-            onPress={() => setSheet('menu')}
-          />
-          {sheet === 'menu' && (
-            <ActionMenu
-              title={folder}
-              actions={[
-                {
-                  label: 'Rename folder',
-                  icon: 'pencil-outline',
-                  run: () => setSheet('rename'),
-                },
-                {
-                  label: 'Remove folder',
-                  icon: 'trash-outline',
-                  isDestructive: true,
-                  run: () => setSheet('remove'),
-                },
-              ]}
-              onClose={close}
-            />
-          )}
-          {sheet === 'rename' && (
-            <FolderNameSheet
-              folder={folder}
-              onNamed={onChange}
-              onClose={close}
-            />
-          )}
-          {sheet === 'remove' && (
-            <ConfirmSheet
-              title={`Remove “${folder}”?`}
-              message="Its logos stay in the library, under All."
-              confirmLabel="Remove"
-              isDestructive
-              onConfirm={() => dispatch(replaceFolder(folder, null))}
-              onClose={close}
-            />
-          )}
-        </>
+      {step && (
+        <FolderMenu
+          folder={folder}
+          step={step}
+          onStep={setStep}
+          onNamed={onChange}
+        />
       )}
     </View>
   );

@@ -4,6 +4,9 @@ import { selectFolderNames } from '../../store/slices/logoFoldersSlice';
 import { createFolder, replaceFolder } from '../../store/thunks/logoFolders';
 import { PromptSheet } from '../common';
 
+// These stand beside the folders, as a chip or in the Move sheet.
+const RESERVED = ['All', 'No folder', 'New folder'];
+
 interface Props {
   /** The folder to rename. Without one, the sheet makes a new folder. */
   folder?: string;
@@ -13,7 +16,7 @@ interface Props {
 
 export function FolderNameSheet({ folder, onNamed, onClose }: Props) {
   const dispatch = useAppDispatch();
-  const taken = useAppSelector(selectFolderNames)
+  const taken = [...RESERVED, ...useAppSelector(selectFolderNames)]
     .filter(name => name !== folder)
     .map(fold);
   return (
@@ -23,9 +26,7 @@ export function FolderNameSheet({ folder, onNamed, onClose }: Props) {
       initialValue={folder}
       confirmLabel={folder ? 'Save' : 'Create'}
       problemWith={name =>
-        taken.includes(fold(name))
-          ? 'There is already a folder with that name.'
-          : undefined
+        taken.includes(fold(name)) ? 'That name is already in use.' : undefined
       }
       onSubmit={name => {
         if (folder) dispatch(replaceFolder(folder, name));

@@ -26,7 +26,7 @@ export const LogoCard = memo(function LogoCard({
       >
         <LogoTile logo={logo} style={styles.tile} />
         <View style={styles.caption}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {logo.name}
           </Text>
         </View>

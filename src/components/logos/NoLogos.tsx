@@ -4,7 +4,7 @@ const REASONS = {
   library: {
     icon: 'image-outline',
     title: 'No logos yet',
-    message: 'Import a logo once, and use it on as many signs as you like.',
+    message: 'Import a logo once, and use it on any sign.',
   },
   folder: {
     icon: 'folder-open-outline',
