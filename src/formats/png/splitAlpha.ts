@@ -1,9 +1,10 @@
-import { Unzlib, Zlib } from 'fflate';
-import { joinBytes } from '../joinBytes';
+import { Unzlib } from 'fflate';
 import type { Png } from './readPng';
+import { sparseZlib } from './sparseZlib';
 
-// About 20 ms of work without a JIT.
+// At most about 20 ms of work without a JIT.
 const BYTES_PER_STEP = 65_536;
+const SUB_FILTER = 1;
 
 /** Its `rows` hold colour alone. */
 export interface SplitPng extends Png {
@@ -29,35 +30,12 @@ async function inflate(packed: Uint8Array, size: number, pause: Pause) {
   return bytes;
 }
 
-/** Compresses the bytes from `first` to `end` of every pixel that it is fed. */
-function channel(
-  first: number,
-  end: number,
-  pixelBytes: number,
-  width: number,
-) {
-  const parts: Uint8Array[] = [];
-  const deflater = new Zlib({ level: 4 }, part => parts.push(part));
-  const step = end - first;
-  const kept = new Uint8Array(1 + width * step);
-  return {
-    addRow(row: Uint8Array) {
-      kept.set(row.subarray(0, 1));
-      const { length } = row;
-      for (let byte = first; byte < end; byte++) {
-        let to = 1 + byte - first;
-        for (let from = 1 + byte; from < length; from += pixelBytes) {
-          kept[to] = row[from] ?? 0;
-          to += step;
-        }
-      }
-      deflater.push(kept);
-    },
-    finish() {
-      deflater.push(new Uint8Array(), true);
-      return joinBytes(parts);
-    },
-  };
+/** Filters a row that has no filter, so that flat colour turns to zeros. */
+function subtractLeft(row: Uint8Array, pixelBytes: number) {
+  for (let at = row.length - 1; at >= pixelBytes; at--) {
+    row[at] = (row[at] ?? 0) - (row[at - pixelBytes] ?? 0);
+  }
+  return SUB_FILTER;
 }
 
 /**
@@ -67,16 +45,41 @@ function channel(
 export async function splitAlpha(image: Png, pause: Pause): Promise<SplitPng> {
   if (!image.hasAlpha) return image;
   const { width, height, bits, colours } = image;
-  const colourBytes = (colours * bits) / 8;
-  const pixelBytes = colourBytes + bits / 8;
-  const rowBytes = 1 + width * pixelBytes;
-  const rows = await inflate(image.rows, height * rowBytes, pause);
-  const colour = channel(0, colourBytes, pixelBytes, width);
-  const alpha = channel(colourBytes, pixelBytes, pixelBytes, width);
-  for (let at = 0; at < rows.length; at += rowBytes) {
-    const row = rows.subarray(at, at + rowBytes);
-    colour.addRow(row);
-    alpha.addRow(row);
+  const alphaBytes = bits / 8;
+  const colourBytes = colours * alphaBytes;
+  const pixelBytes = colourBytes + alphaBytes;
+  const rowOf = (bytesEach: number) => 1 + width * bytesEach;
+  const rows = await inflate(image.rows, height * rowOf(pixelBytes), pause);
+  const colour = sparseZlib(height * rowOf(colourBytes));
+  const alpha = sparseZlib(height * rowOf(alphaBytes));
+  // Two views of one row, so that zeros are passed four at a time.
+  const words = new Int32Array(Math.ceil((width * pixelBytes) / 4));
+  const bytes = new Uint8Array(words.buffer);
+
+  function splitRow(y: number) {
+    const start = y * rowOf(pixelBytes);
+    const colourStart = y * rowOf(colourBytes) + 1;
+    const alphaStart = y * rowOf(alphaBytes) + 1;
+    bytes.set(rows.subarray(start + 1, start + rowOf(pixelBytes)));
+    const filter = rows[start] || subtractLeft(bytes, pixelBytes);
+    colour.put(colourStart - 1, filter);
+    alpha.put(alphaStart - 1, filter);
+    for (let word = 0, count = words.length; word < count; word++) {
+      if (words[word] === 0) continue;
+      for (let at = 4 * word; at < 4 * word + 4; at++) {
+        const byte = bytes[at];
+        if (!byte) continue;
+        const part = at % pixelBytes;
+        const x = (at - part) / pixelBytes;
+        if (part < colourBytes)
+          colour.put(colourStart + x * colourBytes + part, byte);
+        else alpha.put(alphaStart + x * alphaBytes + part - colourBytes, byte);
+      }
+    }
+  }
+
+  for (let y = 0; y < height; y++) {
+    splitRow(y);
     await pause();
   }
   return { ...image, rows: colour.finish(), alphaRows: alpha.finish() };
