@@ -1,9 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ItemRef } from '../types/routes';
 import type { Sign } from '../types/sign';
-import { selectDeck } from './slices/decksSlice';
-import { selectSign, selectSignsById } from './slices/signsSlice';
-import type { RootState } from './state';
+import { selectDeck, selectDeckSigns } from './slices/decksSlice';
+import { selectSign } from './slices/signsSlice';
 
 /** A sign or a deck, with the signs that go on its pages. */
 export interface ExportItem extends ItemRef {
@@ -11,19 +10,10 @@ export interface ExportItem extends ItemRef {
   signs: Sign[];
 }
 
-const selectRecord = (state: RootState, { kind, id }: ItemRef) =>
-  kind === 'deck' ? selectDeck(state, id) : selectSign(state, id);
-
 export const selectExportItem = createSelector(
-  [selectRecord, selectSignsById],
-  (record, signsById): ExportItem | undefined =>
-    record && {
-      kind: 'signIds' in record ? 'deck' : 'sign',
-      id: record.id,
-      title: record.title,
-      signs:
-        'signIds' in record
-          ? record.signIds.flatMap(id => signsById[id] ?? [])
-          : [record],
-    },
+  [selectSign, selectDeck, selectDeckSigns],
+  (sign, deck, signs): ExportItem | undefined =>
+    sign
+      ? { kind: 'sign', id: sign.id, title: sign.title, signs: [sign] }
+      : deck && { kind: 'deck', id: deck.id, title: deck.title, signs },
 );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { ExportItem } from '../../store/exportItems';
 import type { Sign } from '../../types/sign';
-import { ChipChoice, Form, PreviewLayout } from '../common';
+import { ChipChoice, Form, PreviewLayout, Section } from '../common';
 import { MissingCharacters } from '../sign';
 import { ExportAction } from './ExportAction';
 import { ExportPreview } from './ExportPreview';
@@ -44,12 +44,15 @@ export function ExportForm({ item }: { item: ExportItem }) {
     >
       <Form>
         <MissingCharacters signs={signs} />
-        <ChipChoice
-          label="Format"
-          options={FORMATS[kind]}
-          value={format}
-          onChange={format => choices.choose({ format })}
-        />
+        <Section title="Format">
+          {' '}
+          <ChipChoice
+            label="Format"
+            options={FORMATS[kind]}
+            value={format}
+            onChange={format => choices.choose({ format })}
+          />
+        </Section>
         {hasPages && (
           <PageOptions choices={choices}>
             {item.signs.length > 1 && (

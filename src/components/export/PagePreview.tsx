@@ -46,7 +46,7 @@ export function PagePreview(props: Props) {
   const face = page && (
     <SceneView
       scene={page.scene}
-      width={room ? contain(page, room).width : 0}
+      width={room ? Math.floor(contain(page, room).width) : 0}
     />
   );
   return (

@@ -11,7 +11,7 @@ const PAPERS = {
   wide: { long: 960, short: 540, edge: 0 },
 };
 // Fixed, and not taken from the deck, so that a card printed later matches too.
-const TENT_FONT_SIZE = 80;
+const TENT_FONT_SIZE = 72;
 // Half of a mark's height lies on each face. Printers lose its outer 4 mm or so.
 const FOLD_MARK = { width: 12 * MM, height: 0.5 };
 

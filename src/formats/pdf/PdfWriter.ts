@@ -4,7 +4,7 @@ import { addImage } from './addImage';
 import { drawScene } from './drawScene';
 import { PdfFile, ref } from './PdfFile';
 import { PdfFonts } from './PdfFonts';
-import { textString } from './syntax';
+import { fillColour, textString } from './syntax';
 
 /** Writes each page as it comes, so a long deck's scenes are never all in memory. */
 export class PdfWriter {
@@ -23,10 +23,9 @@ export class PdfWriter {
 
   addPage({ width, height, scene, isTent }: Page): void {
     const face = drawScene(scene, this.fonts, this.logoIds);
-    const drawing = isTent
-      ? `${face}\nq -1 0 0 -1 ${width} ${height} cm\n${face}\nQ`
-      : face;
-    const contents = this.file.addStream('', drawing);
+    const farFace = isTent ? `\n-1 0 0 -1 ${width} ${height} cm\n${face}` : '';
+    const ground = `${fillColour(scene.background)} 0 0 ${width} ${height} re f\n`;
+    const contents = this.file.addStream('', `q ${ground}${face}${farFace} Q`);
     this.pageIds.push(
       this.file.add(
         `/Type/Page/Parent ${ref(this.tree)}/MediaBox[0 0 ${width} ${height}]` +

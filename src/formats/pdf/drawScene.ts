@@ -1,16 +1,21 @@
-import type { Box, Scene, ShapeItem, TextLine } from '../../types/scene';
+import type {
+  Box,
+  PlacedGlyph,
+  Scene,
+  ShapeItem,
+  TextLine,
+} from '../../types/scene';
 import type { PdfFonts } from './PdfFonts';
 import { fillColour, numbers, round, textString } from './syntax';
 
 // How far from a corner a quarter circle's control points lie, per unit of radius.
 const CORNER = 0.4477;
 
-/** Glyphs that share a font, size and baseline go in one run, which readers take for words. */
-function drawLine(line: TextLine, height: number, fonts: PdfFonts): string {
+/** Glyphs of one font, size and baseline share a run, so readers see words. */
+function drawGlyphs(glyphs: PlacedGlyph[], height: number, fonts: PdfFonts) {
   let runs = '';
-  let shown = '';
   let pen: { font: object; size: number; x: number; y: number } | undefined;
-  for (const placed of line.glyphs) {
+  for (const placed of glyphs) {
     const { glyph, x, y } = placed;
     const { font, code } = fonts.characterFor(placed);
     const size = round(placed.size);
@@ -24,15 +29,21 @@ function drawLine(line: TextLine, height: number, fonts: PdfFonts): string {
       pen = { font, size, x, y };
     }
     runs += code;
-    shown += placed.text;
     pen.x += (glyph.advance * size) / glyph.unitsPerEm;
   }
-  if (!pen) return '';
-  const text = `BT${runs}>]TJ ET`;
-  // Some scripts draw their letters in another order than they are typed.
-  return shown === line.text
-    ? text
-    : `/Span<</ActualText${textString(line.text)}>>BDC ${text} EMC`;
+  return pen ? `BT${runs}>]TJ ET` : '';
+}
+
+function drawLine({ text, glyphs }: TextLine, height: number, fonts: PdfFonts) {
+  if (!/\p{M}/u.test(text)) return drawGlyphs(glyphs, height, fonts);
+  // Marks are drawn out of line or out of order, so such a line is spelled out
+  // whole: as ActualText, and on its first glyph for readers that ignore that.
+  const spelled = glyphs.map((glyph, at) => ({
+    ...glyph,
+    text: at ? '' : text,
+  }));
+  const drawing = drawGlyphs(spelled, height, fonts);
+  return `/Span<</ActualText${textString(text)}>>BDC ${drawing} EMC`;
 }
 
 function drawShape(item: ShapeItem, { x, y, width, height }: Box): string {
@@ -48,14 +59,14 @@ ${numbers(x + rx, top)} l ${numbers(x + cx, top, x, top - cy, x, top - ry)} c
 ${numbers(x, y + ry)} l ${numbers(x, y + cy, x + cx, y, x + rx, y)} c f`;
 }
 
-/** The operators that paint a scene up from the page's bottom left corner. */
+/** The operators that paint a scene's items, up from the page's bottom left corner. */
 export function drawScene(
-  { width, height, background, items }: Scene,
+  { height, items }: Scene,
   fonts: PdfFonts,
   logoIds: Map<string, number>,
 ): string {
   const upright = (box: Box) => ({ ...box, y: height - box.y - box.height });
-  const steps = [`${fillColour(background)} 0 0 ${width} ${height} re f`];
+  const steps: string[] = [];
   for (const item of items) {
     if (item.kind === 'text') {
       steps.push(fillColour(item.colour));

@@ -13,7 +13,9 @@ import type { ScreenProps } from '../../types/routes';
 
 export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
   const goBack = useGoBack();
-  const item = useAppSelector(state => selectExportItem(state, route.params));
+  const item = useAppSelector(state =>
+    selectExportItem(state, route.params.id),
+  );
   if (!item)
     return <Missing what={route.params.kind === 'deck' ? 'deck' : 'sign'} />;
   return (
