@@ -54,7 +54,7 @@ export async function splitAlpha(image: Png, pause: Pause): Promise<SplitPng> {
   const alpha = sparseZlib(height * rowOf(alphaBytes));
   // Two views of one row, so that zeros are passed four at a time.
   const words = new Int32Array(Math.ceil((width * pixelBytes) / 4));
-  const bytes = new Uint8Array(words.buffer);
+  const bytes = new Uint8Array(words.buffer, 0, width * pixelBytes);
 
   function splitRow(y: number) {
     const start = y * rowOf(pixelBytes);
