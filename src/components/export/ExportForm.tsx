@@ -45,7 +45,6 @@ export function ExportForm({ item }: { item: ExportItem }) {
       <Form>
         <MissingCharacters signs={signs} />
         <Section title="Format">
-          {' '}
           <ChipChoice
             label="Format"
             options={FORMATS[kind]}
