@@ -5,11 +5,11 @@ export const WIDE_FROM = 900;
 export const FORM_WIDTH = 680;
 
 export const TYPE = {
-  title: { fontSize: 22, fontWeight: '800' },
-  heading: { fontSize: 17, fontWeight: '700' },
-  body: { fontSize: 15, fontWeight: '400' },
-  strong: { fontSize: 15, fontWeight: '600' },
-  label: { fontSize: 13, fontWeight: '600' },
-  caption: { fontSize: 13, fontWeight: '400' },
-  small: { fontSize: 11, fontWeight: '600' },
+  title: { fontSize: 22, lineHeight: 30, fontWeight: '800' },
+  heading: { fontSize: 17, lineHeight: 24, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  small: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
 } as const;

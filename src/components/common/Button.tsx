@@ -21,6 +21,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   grows?: boolean;
 }
 
+type IconProps = Omit<Props, 'busy' | 'grows'> & { icon: IconName };
+
 function useVariant(variant: keyof typeof VARIANTS) {
   const palette = usePalette();
   const { fill, ink } = VARIANTS[variant];
@@ -61,7 +63,7 @@ export function IconButton({
   variant = 'plain',
   style,
   ...rest
-}: Omit<Props, 'busy' | 'grows'> & { icon: IconName }) {
+}: IconProps) {
   const { ink, backgroundColor } = useVariant(variant);
   return (
     <Touchable
@@ -70,6 +72,29 @@ export function IconButton({
       {...rest}
     >
       <Icon name={icon} size={22} tone={ink} />
+    </Touchable>
+  );
+}
+
+/** An icon over a small label, for the lesser actions beside a main one. */
+export function ToolButton({
+  label,
+  icon,
+  variant = 'plain',
+  style,
+  ...rest
+}: IconProps) {
+  const { ink, backgroundColor } = useVariant(variant);
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.tool, { backgroundColor }, style]}
+      {...rest}
+    >
+      <Icon name={icon} tone={ink} />
+      <Text variant="small" tone={ink} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -87,6 +112,15 @@ const styles = StyleSheet.create({
   },
   grows: { flex: 1 },
   label: { flexShrink: 1, fontWeight: '700' },
+  tool: {
+    minWidth: 56,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
   iconButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

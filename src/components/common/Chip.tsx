@@ -15,19 +15,27 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   icon?: IconName;
   selected?: boolean;
+  /** Shares its line's width with the other chips, so more of them fit. */
+  fills?: boolean;
 }
 
-export function Chip({ label, icon, selected, ...rest }: Props) {
+export function Chip({ label, icon, selected, fills, ...rest }: Props) {
   const styles = useStyles();
   const tone = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
       aria-label={label}
-      style={styles.target}
+      style={[styles.target, fills && styles.fills]}
       {...chosenState(selected)}
       {...rest}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          fills && styles.tight,
+          selected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} style={styles.text}>
           {label}
@@ -72,6 +80,7 @@ export interface Option<Value> {
 }
 
 interface ChoiceProps<Value> extends Omit<RowProps, 'children'> {
+  fills?: boolean;
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
@@ -79,6 +88,7 @@ interface ChoiceProps<Value> extends Omit<RowProps, 'children'> {
 
 /** One of a few options, as chips. */
 export function ChipChoice<Value>({
+  fills,
   options,
   value,
   onChange,
@@ -91,6 +101,7 @@ export function ChipChoice<Value>({
           key={option.label}
           label={option.label}
           icon={option.icon}
+          fills={fills}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -119,6 +130,8 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  fills: { flexGrow: 1 },
+  tight: { paddingHorizontal: 6 },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
   text: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },

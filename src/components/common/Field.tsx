@@ -13,6 +13,8 @@ export interface FieldProps extends TextInputProps {
   hideLabel?: boolean;
   /** Lifts the text limit, for a list that has limits of its own. */
   unlimited?: boolean;
+  /** For the field that is its screen's main action. */
+  prominent?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
   error?: string | null;
@@ -24,6 +26,7 @@ export function Field({
   label,
   hideLabel,
   unlimited,
+  prominent,
   icon,
   trailing,
   error,
@@ -38,6 +41,7 @@ export function Field({
   const scheme = useScheme();
   const [hasFocus, setHasFocus] = useState(false);
   const [wasTooLong, setWasTooLong] = useState(false);
+  const hintTone = prominent ? 'primary' : 'muted';
   const problem = wasTooLong ? TEXT_TOO_LONG : error;
 
   function change(text: string) {
@@ -54,9 +58,14 @@ export function Field({
         </Text>
       )}
       <View
-        style={[styles.box, hasFocus && styles.focus, !!problem && styles.bad]}
+        style={[
+          styles.box,
+          prominent && styles.prominent,
+          hasFocus && styles.focus,
+          !!problem && styles.bad,
+        ]}
       >
-        {icon && <Icon name={icon} size={18} tone="muted" />}
+        {icon && <Icon name={icon} size={18} tone={hintTone} />}
         <TextInput
           aria-label={label}
           autoCorrect={false}
@@ -68,7 +77,7 @@ export function Field({
           smartInsertDelete={false}
           disableFullscreenUI
           keyboardAppearance={scheme}
-          placeholderTextColor={palette.muted}
+          placeholderTextColor={palette[hintTone]}
           style={[styles.input, input.multiline && styles.lines, style]}
           onChangeText={change}
           onFocus={event => {
@@ -104,6 +113,10 @@ const useStyles = themedStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.card,
+  },
+  prominent: {
+    backgroundColor: palette.primaryTint,
+    borderColor: palette.primaryTint,
   },
   focus: { borderColor: palette.primary },
   bad: { borderColor: palette.danger },

@@ -1,9 +1,9 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { SIGN_FONTS } from '../../sign/families';
-import { LOOKS } from '../../sign/looks';
+import { LOOKS, textColourOf } from '../../sign/looks';
+import { fontOf, inFont, inLook } from '../../sign/restyle';
 import { RADIUS, themedStyles } from '../../theme';
-import type { Orientation, SignChanges } from '../../types/sign';
+import type { Orientation, Sign, SignChanges } from '../../types/sign';
 import {
   ChipChoice,
   ChipRow,
@@ -24,26 +24,24 @@ const ORIENTATIONS: Option<Orientation>[] = [
 ];
 
 interface Props {
-  background: string;
-  textColour: string;
-  fontFamily: string;
-  orientation: Orientation;
+  sign: Sign;
   onChange(changes: SignChanges): void;
 }
 
-function Looks({ background, textColour, onChange }: Props) {
+function Looks({ sign, onChange }: Props) {
   const styles = useStyles();
   return (
     <ChipRow label="Look">
       {LOOKS.map(({ name, ...look }) => {
         const isChosen =
-          look.background === background && look.textColour === textColour;
+          look.background === sign.background &&
+          look.textColour === textColourOf(sign);
         return (
           <Touchable
             key={name}
             aria-label={name}
             style={[styles.ring, isChosen && styles.chosen]}
-            onPress={() => onChange(look)}
+            onPress={() => onChange(inLook(sign, look))}
             {...chosenState(isChosen)}
           >
             <View style={[styles.look, { backgroundColor: look.background }]}>
@@ -58,30 +56,30 @@ function Looks({ background, textColour, onChange }: Props) {
   );
 }
 
-export const StyleFields = memo(function StyleFields(props: Props) {
-  const { onChange } = props;
+export function StyleFields({ sign, onChange }: Props) {
   return (
     <>
       <Section title="Look">
-        <Looks {...props} />
+        <Looks sign={sign} onChange={onChange} />
       </Section>
       <Select
         label="Font"
         options={FONTS}
-        value={props.fontFamily}
-        onChange={fontFamily => onChange({ fontFamily })}
+        value={fontOf(sign)}
+        onChange={fontFamily => onChange(inFont(sign, fontFamily))}
       />
       <Section title="Orientation">
         <ChipChoice
           label="Orientation"
+          fills
           options={ORIENTATIONS}
-          value={props.orientation}
+          value={sign.orientation}
           onChange={orientation => onChange({ orientation })}
         />
       </Section>
     </>
   );
-});
+}
 
 const useStyles = themedStyles(palette => ({
   ring: {

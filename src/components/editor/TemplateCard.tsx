@@ -14,7 +14,10 @@ interface Props {
 
 export function TemplateCard({ id, label, onPick }: Props) {
   const [size, onLayout] = useMeasuredSize();
-  const sign = useMemo(() => newSign(id, '', { templateId: id }), [id]);
+  const sign = useMemo(
+    () => newSign(id, '', { templateId: id, nameText: 'Guest name' }),
+    [id],
+  );
   const flexBasis = useLayout().isShort ? '20%' : '40%';
   return (
     <Touchable

@@ -34,6 +34,7 @@ export function TitleFields({ value, onChange }: Props) {
       <Section title="Title language">
         <ChipChoice
           label="Title language"
+          fills
           options={TITLE_LANGUAGES}
           value={titleLang}
           onChange={lang => onChange(inLanguage(value, lang))}

@@ -50,6 +50,7 @@ export function NextGuest({ lastSign }: { lastSign: Sign }) {
         ref={input}
         label="Next guest"
         hideLabel
+        prominent
         icon="person-add-outline"
         placeholder="Next guest"
         enterKeyHint="go"

@@ -1,12 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { contain } from '../../sign/boxes';
+import { contain, inset } from '../../sign/boxes';
 import { frameOf } from '../../sign/frames';
 import type { Size } from '../../types/scene';
 import type { Sign } from '../../types/sign';
 import { IconTile } from '../common';
 import { SceneView } from './SceneView';
 import { useScene, type SceneOptions } from './useScene';
+
+// Scaled this far down, the sign's own margin is too thin to see.
+const MARGIN = 0.04;
 
 interface Props extends Size, SceneOptions {
   sign: Sign;
@@ -20,7 +23,7 @@ export const SignThumbnail = memo(function SignThumbnail({
   ...options
 }: Props) {
   const { scene, retry } = useScene(sign, frameOf(sign), options);
-  const box = { x: 0, y: 0, width, height };
+  const box = inset({ x: 0, y: 0, width, height }, MARGIN * width);
   return (
     <View
       style={[styles.tile, { width, height, backgroundColor: sign.background }]}

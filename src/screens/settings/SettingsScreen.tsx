@@ -42,12 +42,13 @@ export function SettingsScreen() {
         <Section title="Default title language">
           <ChipChoice
             label="Default title language"
+            fills
             options={TITLE_LANGUAGES}
             {...bind('defaultTitleLang')}
           />
         </Section>
         <Section title="Theme">
-          <ChipChoice label="Theme" options={THEMES} {...bind('theme')} />
+          <ChipChoice label="Theme" fills options={THEMES} {...bind('theme')} />
         </Section>
         <Section title="While a sign is up">
           <Card>

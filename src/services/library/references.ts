@@ -40,5 +40,3 @@ export function withoutReferences(
   const signIds = record.signIds.filter(id => !isGone(keyOf('signs', id)));
   return { ...record, signIds };
 }
-
-export { logoIdsOf };
