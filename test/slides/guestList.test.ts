@@ -94,6 +94,7 @@ test.each([
 test.each([
   'Ana Silva,Acme\nBen Okoro,Borealis',
   'Ana Silva, Acme\nBen Okoro, Borealis',
+  'Names:\nAna Silva, Acme\nBen Okoro, Borealis',
   'Ana Silva; Acme\nBen Okoro; Borealis',
   'Ana Silva - Acme\nBen Okoro – Borealis',
   'Ana Silva，Acme\nBen Okoro，Borealis',

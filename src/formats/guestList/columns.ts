@@ -32,7 +32,7 @@ export interface Column {
 
 /** The columns that hold anything. */
 export function describeColumns(rows: Row[], header?: Header): Column[] {
-  const headings = header && rows[header.at];
+  const headings = header?.cells;
   const body = rows.slice(header ? header.at + 1 : 0);
   const width = Math.max(0, ...body.map(row => row.length));
   return Array.from({ length: width }, (_, at) => {
@@ -139,9 +139,11 @@ function byContent(all: Column[]): Columns {
 
 /** A column under a heading we don't know may be private, so it only ever gives names. */
 export function guessColumns(columns: Column[], header?: Header): Columns {
+  // One word above a table is its caption, and says nothing of its columns.
+  if (!header || header.cells.length === 1) return byContent(columns);
   const headed = byHeadings(columns);
   if (headed.name.length + headed.lastName.length > 0) return headed;
-  if (!header?.isCertain) return byContent(columns);
+  if (!header.isCertain) return byContent(columns);
   const { name, lastName } = byContent(columns.filter(one => !one.heading));
   return name.length > 0
     ? { ...headed, name, lastName }

@@ -63,7 +63,7 @@ export function guestsOf(
   columns: Columns,
 ): Guest[] {
   const headerAt = header?.at ?? -1;
-  const headings = header?.isCertain ? rows[headerAt] : undefined;
+  const headings = header?.isCertain ? header.cells : undefined;
   return rows.flatMap((cells, row) => {
     // A list of several pages repeats its headings.
     if (headings?.every((heading, at) => heading === cells[at])) return [];

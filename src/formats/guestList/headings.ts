@@ -59,6 +59,7 @@ export function headingOf(cell: string): Heading | undefined {
 
 export interface Header {
   at: number;
+  cells: Row;
   /** False where the row could also be a guest: Guest is a surname too. */
   isCertain: boolean;
 }
@@ -92,8 +93,10 @@ const mayBeHeader = (row: Row, below: Row[]) =>
 export function findHeader(rows: Row[]): Header | undefined {
   const top = rows.slice(0, HEADER_DEPTH);
   const counts = top.map(headingCount);
-  const most = Math.max(...counts);
-  if (most > 0) return { at: counts.indexOf(most), isCertain: true };
-  const [first = [], ...below] = top;
-  return mayBeHeader(first, below) ? { at: 0, isCertain: false } : undefined;
+  const at = counts.indexOf(Math.max(...counts));
+  const [cells = [], ...below] = top.slice(at);
+  const isCertain = !!counts[at];
+  return isCertain || mayBeHeader(cells, below)
+    ? { at, cells, isCertain }
+    : undefined;
 }

@@ -37,7 +37,7 @@ const isTooWide = (row: Row) => row.length > MOST_COLUMNS;
 
 function hasHeadings({ rows }: Cut): boolean {
   const header = rows.some(isTooWide) ? undefined : findHeader(rows);
-  return !!header?.isCertain && isSplit(rows[header.at] ?? []);
+  return !!header?.isCertain && isSplit(header.cells);
 }
 
 /** "Okoro, Ben" is one name, where "Ana Silva, Acme" is two cells. */
