@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSigns } from '../../store/slices/signsSlice';
 import { addSlides } from '../../store/thunks/slides';
@@ -52,13 +51,13 @@ export function AddSignsSheet({ deck, onClose }: Props) {
               label="New sign"
               icon="add"
               variant="secondary"
-              style={styles.button}
+              grows
               onPress={() => close(addNew)}
             />
             <Button
               label={`Add ${countOf(ticked.length, 'sign')}`}
               disabled={ticked.length === 0}
-              style={styles.button}
+              grows
               onPress={() => close(addTicked)}
             />
           </ActionBar>
@@ -67,5 +66,3 @@ export function AddSignsSheet({ deck, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -90,8 +90,8 @@ export function Pager({
             renderPage={renderPage}
           />
         ))}
-        <View style={[styles.overlay, frame.insets]}>
-          {!ready.includes(shown) && <Busy label="Loading" />}
+        {!ready.includes(shown) && <Busy label="Loading" />}
+        <View style={[styles.corner, frame.insets]}>
           <Hint key={place} text={place} ms={INDICATOR_MS} />
         </View>
       </View>
@@ -101,9 +101,9 @@ export function Pager({
 
 const styles = StyleSheet.create({
   page: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  overlay: {
+  corner: {
     position: 'absolute',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: SPACE.s,
     pointerEvents: 'none',

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fold, matcherFor } from '../../sign/search';
+import { matcherFor } from '../../sign/search';
+import { searchTextOf } from '../../store/gallery';
 import { SPACE } from '../../theme';
 import type { Sign } from '../../types/sign';
 import { EmptyState, Grid, SearchField } from '../common';
@@ -18,7 +19,7 @@ export function SignChecklist({ signs, ticked, onChange }: Props) {
   const [query, setQuery] = useState('');
   const found = useMemo(() => {
     const matches = matcherFor(query);
-    return [...new Set(signs)].filter(sign => matches(fold(sign.title)));
+    return [...new Set(signs)].filter(sign => matches(searchTextOf(sign)));
   }, [signs, query]);
   const toggle = (id: string) =>
     onChange(
@@ -41,6 +42,7 @@ export function SignChecklist({ signs, ticked, onChange }: Props) {
       ) : (
         <Grid
           items={found}
+          listing={query}
           minCellWidth={TILE_WIDTH}
           renderCell={(sign, width) => (
             <SignTile

@@ -5,6 +5,7 @@ import {
   useWindowDimensions,
   type FlatList,
 } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useAppDispatch } from '../../store/hooks';
 import { selectDeckSigns } from '../../store/slices/decksSlice';
@@ -37,8 +38,14 @@ export function SlideList({ deck }: { deck: Deck }) {
   );
   const slides = useMemo(() => {
     const keyOf = occurrenceKeys();
-    return signs.map(sign => ({ key: keyOf(sign.id), sign }));
+    // The list learns where a row is when it mounts; a browser reports no moves.
+    return signs.map(sign => ({
+      key: `${keyOf(sign.id)} of ${signs.length}`,
+      sign,
+    }));
   }, [signs]);
+  // A sideways stroke is left to the system's swipe back.
+  const [upOrDown] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   const menuSign = signs[menuAt];
 
   return (
@@ -52,7 +59,8 @@ export function SlideList({ deck }: { deck: Deck }) {
           length: height,
           offset: height * index,
         })}
-        windowSize={7}
+        windowSize={11}
+        panGesture={upOrDown}
         contentContainerStyle={styles.content}
         onReorder={({ from, to }) => dispatch(moveSlide(deck.id, from, to))}
         renderItem={({ item, index }) => (

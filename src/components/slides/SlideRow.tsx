@@ -1,12 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { fullName } from '../../sign/titles';
 import { SPACE, TOUCH_TARGET } from '../../theme';
@@ -36,18 +30,18 @@ export const SlideRow = memo(function SlideRow(props: Props) {
   const openMenu = () => props.onMore(index);
   return (
     <Card style={[styles.row, { height: height - SPACE.s }]}>
-      <Pressable
+      <View
         aria-hidden
-        tabIndex={-1}
         testID="drag-handle"
         style={styles.handle}
-        onPressIn={startDrag}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={startDrag}
       >
         <Text variant="small" tone="muted">
           {index + 1}
         </Text>
         <Icon name="reorder-two" tone="muted" />
-      </Pressable>
+      </View>
       <Touchable
         aria-label={`Edit ${name}`}
         style={styles.sign}
@@ -86,6 +80,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACE.s },
   handle: {
     width: TOUCH_TARGET,
+    cursor: 'pointer',
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

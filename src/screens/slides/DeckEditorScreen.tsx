@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -49,14 +48,14 @@ export function DeckEditorScreen({
         label="Add sign"
         icon="add"
         variant="tinted"
-        style={styles.button}
+        grows
         onPress={() => setSheet('addSigns')}
       />
       <Button
         label="Add names"
         icon="people-outline"
         variant="tinted"
-        style={styles.button}
+        grows
         onPress={() => navigation.navigate('AddNames', { deckId })}
       />
     </>
@@ -94,7 +93,7 @@ export function DeckEditorScreen({
           icon="share-outline"
           variant="secondary"
           disabled={isEmpty}
-          style={styles.button}
+          grows
           onPress={() =>
             navigation.navigate('Export', { kind: 'deck', id: deckId })
           }
@@ -103,7 +102,7 @@ export function DeckEditorScreen({
           label="Play"
           icon="play"
           disabled={isEmpty}
-          style={styles.button}
+          grows
           onPress={() => navigation.navigate('Play', { deckId })}
         />
       </ActionBar>
@@ -122,5 +121,3 @@ export function DeckEditorScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

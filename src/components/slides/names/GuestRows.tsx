@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LIMITS } from '../../../constants/limits';
 import type { Guest } from '../../../formats/guestList/guests';
 import { FORM_WIDTH, SPACE, themedStyles } from '../../../theme';
-import { Chip, Icon, Text, Touchable } from '../../common';
+import { Chip, countOf, Icon, Text, Touchable } from '../../common';
 import type { GuestEntry } from './useTicks';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -65,7 +65,6 @@ function GuestRow({ entry, readOut, onTick }: Props & { entry: GuestEntry }) {
 export function GuestRows(props: Props) {
   const { entries, onTick, children } = props;
   const styles = useStyles();
-  const ticked = entries.filter(entry => entry.isTicked).length;
   const canTickMore = entries.some(
     entry => !entry.isTicked && entry.doubt !== 'tooLong',
   );
@@ -79,7 +78,7 @@ export function GuestRows(props: Props) {
       ) : (
         <View style={styles.count}>
           <Text variant="label" tone="muted" style={styles.fill}>
-            {`${ticked} of ${entries.length} ticked`}
+            {countOf(entries.length, 'row')}
           </Text>
           <Chip
             label={canTickMore ? 'Tick all' : 'Untick all'}
