@@ -1,3 +1,4 @@
+import { strToU8, zlibSync } from 'fflate';
 import type { Glyph, PlacedGlyph } from '../../types/scene';
 import { glyphProcedure, opacityStates } from './glyphProcedure';
 import { ref, type PdfFile } from './PdfFile';
@@ -45,7 +46,10 @@ export class PdfFonts {
       code: hex(FIRST_CODE + font.characters.length, 2),
       glyph,
       text: text || NO_TEXT,
-      procedure: this.file.addStream('', glyphProcedure(glyph)),
+      procedure: this.file.addStream(
+        '/Filter/FlateDecode',
+        zlibSync(strToU8(glyphProcedure(glyph))),
+      ),
     };
     font.characters.push(character);
     this.characters.set(key, character);

@@ -46,17 +46,18 @@ function drawLine({ text, glyphs }: TextLine, height: number, fonts: PdfFonts) {
   return `/Span<</ActualText${textString(text)}>>BDC ${drawing} EMC`;
 }
 
-function drawShape(item: ShapeItem, { x, y, width, height }: Box): string {
+function outlineOf(item: ShapeItem, { x, y, width, height }: Box): string {
   const isEllipse = item.shape === 'ellipse';
   const rx = isEllipse ? width / 2 : item.cornerRadius;
   const ry = isEllipse ? height / 2 : item.cornerRadius;
+  if (rx === 0) return `${numbers(x, y, width, height)} re`;
   const [cx, cy] = [rx * CORNER, ry * CORNER];
   const [right, top] = [x + width, y + height];
-  return `${fillColour(item.colour)}
+  return `\
 ${numbers(right - rx, y)} m ${numbers(right - cx, y, right, y + cy, right, y + ry)} c
 ${numbers(right, top - ry)} l ${numbers(right, top - cy, right - cx, top, right - rx, top)} c
 ${numbers(x + rx, top)} l ${numbers(x + cx, top, x, top - cy, x, top - ry)} c
-${numbers(x, y + ry)} l ${numbers(x, y + cy, x + cx, y, x + rx, y)} c f`;
+${numbers(x, y + ry)} l ${numbers(x, y + cy, x + cx, y, x + rx, y)} c`;
 }
 
 /** The operators that paint a scene's items, up from the page's bottom left corner. */
@@ -72,7 +73,11 @@ export function drawScene(
       steps.push(fillColour(item.colour));
       for (const line of item.lines) steps.push(drawLine(line, height, fonts));
     } else if (item.kind === 'shape') {
-      steps.push(drawShape(item, upright(item.box)));
+      steps.push(
+        fillColour(item.colour),
+        outlineOf(item, upright(item.box)),
+        'f',
+      );
     } else {
       const box = upright(item.box);
       const place = numbers(box.width, 0, 0, box.height, box.x, box.y);

@@ -13,7 +13,8 @@ const OPERATORS = {
 /** PDF has cubic curves only. `before` ends with the curve's first point. */
 function asCubic(before: number[], [cx = 0, cy = 0, x = 0, y = 0]: number[]) {
   const [x0 = 0, y0 = 0] = before.slice(-2);
-  const near = (end: number, control: number) => (end + 2 * control) / 3;
+  const near = (end: number, control: number) =>
+    Math.round((end + 2 * control) / 3);
   return [near(x0, cx), near(y0, cy), near(x, cx), near(y, cy), x, y];
 }
 
