@@ -3,6 +3,9 @@ import type { Size } from '../../types/scene';
 /** Throws, as a DataView does, on reading past the end. */
 type SizeReader = (view: DataView, bytes: Uint8Array) => Size | undefined;
 
+/** Far more than any real header takes, so megabytes of filler fail quickly. */
+const MAX_STEPS = 50_000;
+
 export const ascii = (bytes: Uint8Array, at: number, length = 4): string =>
   String.fromCharCode(...bytes.subarray(at, at + length));
 
@@ -27,15 +30,14 @@ const startsFrame = (marker: number) =>
 
 /** Skips whole segments, since the EXIF one holds a thumbnail's frame. */
 export const jpegSize: SizeReader = view => {
-  let at = 2;
-  for (;;) {
+  for (let at = 2, step = 0; step < MAX_STEPS; step++) {
     const marker = view.getUint8(at + 1);
     const isPadding = view.getUint8(at) !== 0xff || marker === 0xff;
-    if (isPadding) at += 1;
-    else if (startsFrame(marker)) break;
-    else at += 2 + view.getUint16(at + 2);
+    if (!isPadding && startsFrame(marker)) {
+      return { width: view.getUint16(at + 7), height: view.getUint16(at + 5) };
+    }
+    at += isPadding ? 1 : 2 + view.getUint16(at + 2);
   }
-  return { width: view.getUint16(at + 7), height: view.getUint16(at + 5) };
 };
 
 export const webpSize: SizeReader = (view, bytes) => {
@@ -62,7 +64,7 @@ const HEIF_PARENTS = new Map([
 export const heifSize: SizeReader = (view, bytes) => {
   let largest = { width: 0, height: 0 };
   let end = bytes.length;
-  for (let at = 0; at < end;) {
+  for (let at = 0, step = 0; at < end && step < MAX_STEPS; step++) {
     const length = view.getUint32(at);
     if (length < 8) break;
     const name = ascii(bytes, at + 4);
