@@ -56,6 +56,21 @@ test('transparency is kept, whatever the file is called', async ({ page }) => {
   expect([0.5, 0.08, 0].map(x => png.at(x, 0.5)[3])).toEqual([0, 255, 0]);
 });
 
+test('GIF, BMP and AVIF import, and HEIC, which Chromium lacks, gets advice', async ({
+  page,
+}) => {
+  const fileOfType = type => fileOf(type, fixtureBytes(`images/96x64.${type}`));
+  for (const type of ['gif', 'bmp', 'avif']) {
+    await importFile(page, fileOfType(type));
+    expect(await storedPixels(button(page, type))).toMatchObject({
+      width: 96,
+      height: 64,
+    });
+  }
+  await importFile(page, fileOfType('heic'));
+  await expect(page.getByRole('alert')).toContainText('as PNG or JPEG');
+});
+
 test('a large image is stored at 1,600 px', async ({ page }) => {
   const jpeg = await page.evaluate(() => {
     const canvas = document.createElement('canvas');

@@ -11,6 +11,7 @@ import {
   logoCase,
   shownPixels,
 } from './support/logos';
+import { touchScreen } from './support/touch';
 
 const RING_RED = [225, 29, 72, 255];
 const NAVY = [0, 0, 128, 255];
@@ -122,10 +123,17 @@ test('one tap gives a black logo on black a light plate', async ({ page }) => {
   expect(spread(await shownPixels(preview))).toBeGreaterThan(230);
 });
 
-test('a logo is shared as a sign file', async ({ page }) => {
+test('a long press opens the menu, which shares the logo as a sign file', async ({
+  page,
+}) => {
   await open(page, '/logos');
   const downloading = page.waitForEvent('download');
-  await press(page, 'Black cabs', 'Share');
+  const { x, y } = await button(page, 'Black cabs').boundingBox();
+  const touch = await touchScreen(page);
+  await touch.down([x + 50, y + 50]);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await touch.up();
+  await press(page, 'Share');
   expect((await downloading).suggestedFilename()).toBe('Black cabs.gbns');
 });
 
