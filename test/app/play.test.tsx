@@ -119,7 +119,10 @@ describe('Banner', () => {
     await press('Start');
     await wait(1000);
     expect(screen.getByText('Motion sensor unavailable')).toBeTruthy();
-    act(() => motion.emit({ x: 0, y: 9.8, z: 0, time: Date.now() }));
+    for (const x of [20, -20, 20]) {
+      act(() => motion.emit({ x, y: 9.8, z: 0, time: Date.now() }));
+      await wait(300);
+    }
     expect(screen.queryByText('Motion sensor unavailable')).toBeNull();
     expect(screen.getByTestId('hologram')).toBeTruthy();
   });

@@ -21,7 +21,7 @@ import { useAnimatedState } from './useAnimatedState';
 
 /** A line is drawn this narrow and then stretched, to keep its bitmap small. */
 const DRAWN_WIDTH = COLUMNS * 6;
-/** A frame is seen about a frame and a half after it is drawn, and the hand moves on. */
+/** The hand moves on while a frame reaches the glass: about 1.5 frames. */
 const SCREEN_LAG_MS = 25;
 
 interface Props {

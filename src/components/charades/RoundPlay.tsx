@@ -33,7 +33,7 @@ export function RoundPlay({ game, round }: { game: Game; round: Round }) {
       <Header
         title={name}
         subtitle={countOf(score, 'point')}
-        onBack={useGoBack()}
+        onBack={useGoBack('Charades')}
       >
         <Countdown seconds={round.secondsLeft} />
         <IconButton

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { passTurn, teamInTurn } from '../../play/charades/game';
 import { useAppDispatch } from '../../store/hooks';
 import { makeMove } from '../../store/thunks/charades';
@@ -33,7 +32,7 @@ export function RoundSummary({ game, round }: { game: Game; round: Round }) {
       <Header
         title="Round summary"
         subtitle={teamInTurn(game).name}
-        onBack={useGoBack()}
+        onBack={useGoBack('Charades')}
       />
       <Form>
         <Card highlighted role="status" aria-live="polite" tabIndex={0}>
@@ -63,12 +62,10 @@ export function RoundSummary({ game, round }: { game: Game; round: Round }) {
           label="Scoreboard"
           icon="podium-outline"
           disabled={!isSettled}
-          style={styles.main}
+          grows
           onPress={() => dispatch(makeMove(passTurn))}
         />
       </ActionBar>
     </>
   );
 }
-
-const styles = StyleSheet.create({ main: { flex: 1 } });

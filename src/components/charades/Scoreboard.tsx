@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { leadersOf, startRound, teamInTurn } from '../../play/charades/game';
 import { useAppDispatch } from '../../store/hooks';
@@ -21,14 +20,14 @@ import { FinishButton } from './FinishButton';
 
 export function Scoreboard({ game }: { game: Game }) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const toSetup = useGoBack('Charades');
   const isOver = game.state === 'finished';
   const featured = isOver ? leadersOf(game) : [teamInTurn(game)];
   const names = featured.map(team => team.name).join(' and ');
   const result = featured.length > 1 ? `${names} tie` : `${names} won`;
   return (
     <>
-      <Header title="Scoreboard" onBack={useGoBack()} />
+      <Header title="Scoreboard" onBack={toSetup} />
       <Form>
         <View style={styles.news}>
           <IconTile name={isOver ? 'trophy' : 'people'} size={56} />
@@ -57,16 +56,8 @@ export function Scoreboard({ game }: { game: Game }) {
         <Button
           label={isOver ? 'New game' : 'Start round'}
           icon={isOver ? 'refresh' : 'play'}
-          style={styles.main}
-          onPress={() =>
-            isOver
-              ? navigation.navigate(
-                  'Tabs',
-                  { screen: 'Charades' },
-                  { pop: true },
-                )
-              : dispatch(makeMove(startRound))
-          }
+          grows
+          onPress={isOver ? toSetup : () => dispatch(makeMove(startRound))}
         />
       </ActionBar>
     </>
@@ -76,5 +67,4 @@ export function Scoreboard({ game }: { game: Game }) {
 const styles = StyleSheet.create({
   news: { alignItems: 'center', gap: SPACE.m, paddingVertical: SPACE.s },
   teams: { gap: SPACE.s },
-  main: { flex: 1 },
 });

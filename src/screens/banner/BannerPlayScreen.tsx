@@ -21,7 +21,7 @@ export function BannerPlayScreen() {
   const tap = useBeatTaps();
   const warning = useFlashWarning();
   const isInFront = useIsInFront();
-  const goBack = useGoBack();
+  const goBack = useGoBack('Banner');
 
   if (banner.text.trim() === '') return <Missing what="banner" />;
   if (warning.isDueFor(banner)) {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   ChoiceField,
   ColourFields,
@@ -84,7 +83,7 @@ export function BannerScreen() {
             label="Start"
             icon="play"
             disabled={isBlank}
-            style={styles.main}
+            grows
             onPress={() => navigation.navigate('BannerPlay')}
           />
         </ActionBar>
@@ -106,5 +105,3 @@ export function BannerScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flex: 1 } });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { WordsField } from '../../components/charades/WordsField';
 import {
   ActionBar,
@@ -11,7 +10,6 @@ import {
   Header,
   IconButton,
   Screen,
-  useGoBack,
 } from '../../components/common';
 import { listName } from '../../play/charades/words';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -20,9 +18,12 @@ import { selectWordList } from '../../store/slices/wordListsSlice';
 import type { WordList } from '../../types/charades';
 import type { ScreenProps } from '../../types/routes';
 
-export function WordListEditorScreen({ route }: ScreenProps<'WordListEditor'>) {
+export function WordListEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'WordListEditor'>) {
   const dispatch = useAppDispatch();
-  const goBack = useGoBack();
+  const goBack = () => navigation.popTo('WordLists');
   const [isDeleting, setIsDeleting] = useState(false);
   const id = route.params.listId;
   const stored = useAppSelector(state => selectWordList(state, id));
@@ -57,7 +58,7 @@ export function WordListEditorScreen({ route }: ScreenProps<'WordListEditor'>) {
         <WordsField words={list.words} onChange={words => change({ words })} />
       </Form>
       <ActionBar>
-        <Button label="Done" style={styles.main} onPress={goBack} />
+        <Button label="Done" grows onPress={goBack} />
       </ActionBar>
       {isDeleting && (
         <ConfirmSheet
@@ -72,5 +73,3 @@ export function WordListEditorScreen({ route }: ScreenProps<'WordListEditor'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flex: 1 } });

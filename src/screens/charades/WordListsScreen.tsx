@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -25,7 +24,7 @@ export function WordListsScreen({ navigation }: ScreenProps<'WordLists'>) {
   const create = () => open(newId());
   return (
     <Screen>
-      <Header title="Word lists" onBack={useGoBack()} />
+      <Header title="Word lists" onBack={useGoBack('Charades')} />
       {lists.length === 0 ? (
         <EmptyState
           icon="list-outline"
@@ -52,17 +51,10 @@ export function WordListsScreen({ navigation }: ScreenProps<'WordLists'>) {
             </Card>
           </Form>
           <ActionBar>
-            <Button
-              label="New list"
-              icon="add"
-              style={styles.main}
-              onPress={create}
-            />
+            <Button label="New list" icon="add" grows onPress={create} />
           </ActionBar>
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ main: { flex: 1 } });
