@@ -14,7 +14,6 @@ const UNTRANSPILED = [
   'restructure',
   'unicode-',
   '@swc/helpers',
-  '@cantoo',
   '@kayahr',
 ];
 
