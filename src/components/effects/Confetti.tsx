@@ -20,6 +20,7 @@ import { useMeasuredSize } from '../common';
 import { confettiStyles } from './confettiStyles';
 
 const MOST_AT_ONCE = 10;
+const REDUCED_PIECE_COUNT = 18;
 
 export interface ConfettiHandle {
   burst(): void;
@@ -27,20 +28,24 @@ export interface ConfettiHandle {
 
 interface BurstProps {
   pieces: CSSStyle<ViewStyle>[];
-  flashes: boolean;
+  /** When false, the burst has `REDUCED_PIECE_COUNT` pieces and no flash. */
+  isFullSize: boolean;
 }
 
-const Burst = memo(function Burst({ pieces, flashes }: BurstProps) {
+const Burst = memo(function Burst({ pieces, isFullSize }: BurstProps) {
   const backgroundColor = usePalette().onStage;
+  const visiblePieces = isFullSize
+    ? pieces
+    : pieces.slice(0, REDUCED_PIECE_COUNT);
   return (
     <View testID="confetti" style={styles.cover}>
-      {flashes && (
+      {isFullSize && (
         <Animated.View
           testID="flash"
           style={[styles.cover, FLASH, { backgroundColor }]}
         />
       )}
-      {pieces.map((piece, index) => (
+      {visiblePieces.map((piece, index) => (
         <Animated.View key={index} style={piece} />
       ))}
     </View>
@@ -51,7 +56,9 @@ const Burst = memo(function Burst({ pieces, flashes }: BurstProps) {
 export function Confetti({ ref }: { ref: Ref<ConfettiHandle> }) {
   const isCalm = useReducedMotion();
   const [size, onLayout] = useMeasuredSize();
-  const [bursts, setBursts] = useState<{ id: number; flashes: boolean }[]>([]);
+  const [bursts, setBursts] = useState<{ id: number; isFullSize: boolean }[]>(
+    [],
+  );
   const fired = useRef({ count: 0, lastFlash: -Infinity });
   const pieces = useMemo(
     () => (size ? confettiStyles(size, isCalm) : []),
@@ -62,10 +69,10 @@ export function Confetti({ ref }: { ref: Ref<ConfettiHandle> }) {
     burst() {
       const time = performance.now();
       const id = fired.current.count++;
-      const flashes =
+      const isFullSize =
         !isCalm && time - fired.current.lastFlash > MIN_FLASH_GAP_MS;
-      if (flashes) fired.current.lastFlash = time;
-      setBursts(live => [...live, { id, flashes }].slice(-MOST_AT_ONCE));
+      if (isFullSize) fired.current.lastFlash = time;
+      setBursts(live => [...live, { id, isFullSize }].slice(-MOST_AT_ONCE));
     },
   }));
 
@@ -77,8 +84,8 @@ export function Confetti({ ref }: { ref: Ref<ConfettiHandle> }) {
 
   return (
     <View style={styles.cover} onLayout={onLayout}>
-      {bursts.map(({ id, flashes }) => (
-        <Burst key={id} pieces={pieces} flashes={flashes} />
+      {bursts.map(({ id, isFullSize }) => (
+        <Burst key={id} pieces={pieces} isFullSize={isFullSize} />
       ))}
     </View>
   );

@@ -4,7 +4,6 @@ import { BURST_MS, confettiPiece, type Piece } from '../../play/confetti';
 import type { Size } from '../../types/scene';
 
 const PIECES = 44;
-const CALM_PIECES = 20;
 // Closer together early on, where the path bends most.
 const MOMENTS = [
   0, 0.03, 0.07, 0.12, 0.18, 0.26, 0.36, 0.48, 0.61, 0.75, 0.88, 1,
@@ -35,7 +34,7 @@ export const confettiStyles = (
   size: Size,
   isCalm: boolean,
 ): CSSStyle<ViewStyle>[] =>
-  Array.from({ length: isCalm ? CALM_PIECES : PIECES }, (_, index) => {
+  Array.from({ length: PIECES }, (_, index) => {
     const piece = confettiPiece(index, size);
     return {
       position: 'absolute',
