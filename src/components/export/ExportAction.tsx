@@ -60,12 +60,7 @@ export function ExportAction({ item, format, setup }: Props) {
       <ActionBar>
         {progress !== undefined && <Progress share={progress} />}
         {progress === undefined ? (
-          <Button
-            label={label}
-            icon={ICONS[format]}
-            style={styles.fill}
-            onPress={start}
-          />
+          <Button label={label} icon={ICONS[format]} grows onPress={start} />
         ) : (
           <Button label="Cancel" variant="secondary" onPress={cancel} />
         )}
@@ -75,7 +70,6 @@ export function ExportAction({ item, format, setup }: Props) {
 }
 
 const useStyles = themedStyles(palette => ({
-  fill: { flex: 1 },
   problem: { paddingHorizontal: SPACE.page, paddingTop: SPACE.s },
   progress: { flex: 1, gap: SPACE.s, paddingRight: SPACE.s },
   track: {

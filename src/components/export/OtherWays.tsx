@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectExport } from '../../store/slices/exportsSlice';
@@ -9,6 +8,7 @@ import { exportIdOf } from '../../types/export';
 import type { ItemRef } from '../../types/routes';
 import { Card, countOf, Row } from '../common';
 import { SendToTv } from '../display/SendToTv';
+import { editedLabel } from '../gallery/editedLabel';
 
 function SignFileRow({ item }: { item: ItemRef }) {
   const dispatch = useAppDispatch();
@@ -39,7 +39,7 @@ function SavedPdfRow({ item }: { item: ItemRef }) {
   return (
     <Row
       label="Open saved PDF"
-      detail={`${countOf(saved.signIds.length, 'page')}, from ${dayjs(saved.createdAt).format('D MMM, HH:mm')}`}
+      detail={`${countOf(saved.signIds.length, 'page')} · ${editedLabel(saved.createdAt)}`}
       icon="expand-outline"
       onPress={() => navigation.navigate('PdfViewer', { exportId })}
     />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Sign } from '../../types/sign';
 import { ActionBar, Button, countOf, Icon, Row, Sheet } from '../common';
 import { SignChecklist } from '../slides/SignChecklist';
@@ -37,13 +36,13 @@ export function SignsRow({ signs, picked, onChange }: Props) {
             <Button
               label="All signs"
               variant="secondary"
-              style={styles.button}
+              grows
               onPress={takeAll}
             />
             <Button
               label={`Use ${countOf(picked.length, 'sign')}`}
               disabled={picked.length === 0}
-              style={styles.button}
+              grows
               onPress={close}
             />
           </ActionBar>
@@ -52,5 +51,3 @@ export function SignsRow({ signs, picked, onChange }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -69,7 +68,7 @@ function Remote({ show, sign }: { show: TvShow; sign: Sign }) {
           label="Stop"
           icon="stop"
           variant="secondary"
-          style={styles.stop}
+          grows
           onPress={stop}
         />
       </ActionBar>
@@ -96,5 +95,3 @@ export function TvRemoteScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stop: { flex: 1 } });
