@@ -1,3 +1,4 @@
+import { LIMITS } from '../../constants/limits';
 import type * as Tools from '../../formats/pdf';
 import { readPng, type Png } from '../../formats/png/readPng';
 import type { Logo } from '../../types/logo';
@@ -5,6 +6,7 @@ import { Refusal } from '../../types/refusal';
 import type { Size } from '../../types/scene';
 import type { FileStore } from '../files';
 import type { Images } from '../images';
+import { toStoredPng } from '../logoImport/toStoredPng';
 import { pacing } from './pacing';
 
 export interface LogoSource {
@@ -42,21 +44,31 @@ function oncePerLogo<Result>(
   };
 }
 
-async function redrawn(
-  bytes: Uint8Array,
-  images: Images,
-  size?: Size,
-): Promise<Png> {
-  const png = readPng(await images.toPng(bytes, 'png', own => size ?? own));
-  if (!png) throw new Error('The platform wrote no plain PNG.');
+function parseReencodedPng(bytes: Uint8Array): Png {
+  const png = readPng(bytes);
+  if (!png)
+    throw new Error('images.toPng returned an unsupported PNG variant.');
   return png;
 }
 
+async function readEmbeddablePng(
+  bytes: Uint8Array,
+  images: Images,
+): Promise<Png> {
+  const png = readPng(bytes);
+  if (png && Math.max(png.width, png.height) <= LIMITS.logoStoredSide)
+    return png;
+  // An imported PNG may be interlaced, indexed or larger than logoStoredSide.
+  const file = { size: bytes.length, read: async () => bytes };
+  return parseReencodedPng((await toStoredPng(images, file)).bytes);
+}
+
 export const logoForPdf = oncePerLogo(async (bytes, images, { splitAlpha }) =>
-  // A sign file from elsewhere may hold a kind of PNG that we never write.
-  splitAlpha(readPng(bytes) ?? (await redrawn(bytes, images)), pacing()),
+  splitAlpha(await readEmbeddablePng(bytes, images), pacing()),
 );
 
 export const isPale = oncePerLogo(async (bytes, images, { hasPaleOutline }) =>
-  hasPaleOutline(await redrawn(bytes, images, SAMPLE)),
+  hasPaleOutline(
+    parseReencodedPng(await images.toPng(bytes, 'png', () => SAMPLE)),
+  ),
 );
