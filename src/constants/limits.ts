@@ -15,5 +15,7 @@ export const LIMITS = {
   logoStoredSide: 1600,
   signFileBytes: 200 * MEGABYTE,
   signFileEntryBytes: 32 * MEGABYTE,
+  // Android's SQLite cursor window fails to read a row larger than about 2 MB.
+  signFileItemBytes: MEGABYTE,
   signFileItems: 25_000,
 } as const;

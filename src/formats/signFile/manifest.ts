@@ -9,7 +9,7 @@ import { logoSchema } from '../../types/logo';
 import { Refusal } from '../../types/refusal';
 import { layerSchema, signSchema } from '../../types/sign';
 import type { SignFileContents, SignFileItems } from './contents';
-import { checkItemCount, NEWER_VERSION } from './refusals';
+import { checkItemCount, checkItemSize, NEWER_VERSION } from './refusals';
 
 extend([colourNames]);
 
@@ -66,6 +66,14 @@ const outlineSchema = z.object({
   folders: z.array(z.string()).default([]),
 });
 
+function checkItemLimits(items: unknown[]) {
+  checkItemCount(items.length);
+  const encoder = new TextEncoder();
+  for (const item of items) {
+    checkItemSize(encoder.encode(JSON.stringify(item)).length);
+  }
+}
+
 function checkNamed(items: { id: string }[], named: string[]) {
   const ids = new Set(items.map(item => item.id));
   if (ids.size < items.length) throw new Error('Two items share an id');
@@ -79,6 +87,7 @@ function checkReferences({ signs, decks, logos }: SignFileItems) {
     decks.flatMap(deck => deck.signIds),
   );
   checkNamed(decks, []);
+  for (const deck of decks) checkItemCount(deck.signIds.length);
 }
 
 export function parseManifest(text: string): SignFileItems {
@@ -87,7 +96,7 @@ export function parseManifest(text: string): SignFileItems {
     throw new Refusal(NEWER_VERSION);
   }
   const { items, folders } = outlineSchema.parse(json);
-  checkItemCount(items.length + folders.length);
+  checkItemLimits([...items, ...folders]);
   const found: SignFileItems = { signs: [], decks: [], logos: [], folders };
   for (const item of items) {
     const { type, data } = itemSchema.parse(item);
@@ -109,6 +118,7 @@ export function printManifest(found: SignFileContents): string {
       data: { ...logo, fileUri: logoEntry(logo.id) },
     })),
   ];
-  checkItemCount(items.length + folders.length);
+  checkItemLimits([...items, ...folders]);
+  checkReferences(found);
   return JSON.stringify({ version: VERSION, items, folders });
 }

@@ -21,6 +21,11 @@ export const checkEntrySize = atMost(
   `Too large: a sign file holds at most ${LIMITS.signFileEntryBytes / MEGABYTE} MB of signs, and as much for each logo.`,
 );
 
+export const checkItemSize = atMost(
+  LIMITS.signFileItemBytes,
+  `Too large: one sign, deck or logo holds at most ${LIMITS.signFileItemBytes / MEGABYTE} MB of text.`,
+);
+
 export const checkItemCount = atMost(
   LIMITS.signFileItems,
   `Too many items: a sign file holds at most ${LIMITS.signFileItems.toLocaleString('en')}.`,
