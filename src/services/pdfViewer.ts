@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { Size } from '../types/scene';
 
-export type PdfProblem = 'locked' | 'damaged' | 'noRoom';
+export type PdfProblem = 'locked' | 'damaged' | 'noRoom' | 'viewerUnavailable';
 
 export interface PdfPagesProps {
   bytes: Uint8Array;

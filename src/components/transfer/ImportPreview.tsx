@@ -7,7 +7,7 @@ import { noticeShown } from '../../store/slices/noticeSlice';
 import { importPreviewed } from '../../store/thunks/importSignFile';
 import { SPACE } from '../../theme';
 import { messageFor } from '../../types/refusal';
-import { ActionBar, Button, countOf, Message } from '../common';
+import { ActionBar, Button, countOf, Message, useGoBack } from '../common';
 import { ImportGrid } from './ImportGrid';
 
 /** "1 deck, 3 signs, 1 logo", or nothing for an empty file. */
@@ -17,12 +17,9 @@ export const summaryOf = ({ decks, signs, logos }: SignFileContents): string =>
     .map(([noun, items]) => countOf(items.length, noun))
     .join(', ');
 
-interface Props {
-  contents: SignFileContents;
-  onImported(): void;
-}
-
-export function ImportPreview({ contents, onImported }: Props) {
+export function ImportPreview({ contents }: { contents: SignFileContents }) {
+  const hasOnlyLogos = contents.signs.length + contents.decks.length === 0;
+  const showImported = useGoBack(hasOnlyLogos ? 'Logos' : 'Gallery');
   const dispatch = useAppDispatch();
   const [isSaving, setIsSaving] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -33,7 +30,7 @@ export function ImportPreview({ contents, onImported }: Props) {
     try {
       await dispatch(importPreviewed(contents));
       dispatch(noticeShown({ text: `Imported ${summaryOf(contents)}` }));
-      onImported();
+      showImported();
     } catch (error) {
       setProblem(messageFor(error, SAVE_FAILED));
       setIsSaving(false);

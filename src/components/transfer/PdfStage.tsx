@@ -14,6 +14,10 @@ const PROBLEMS: Record<PdfProblem, { title: string; message: string }> = {
     title: 'This PDF is damaged',
     message: 'Ask for it to be sent again, or save it again.',
   },
+  viewerUnavailable: {
+    title: "The viewer couldn't be loaded",
+    message: 'Go online and reload Hailcard. After that it works offline.',
+  },
   noRoom: {
     title: 'No room to open this PDF',
     message: 'Free up space, then open it again.',

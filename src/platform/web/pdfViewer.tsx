@@ -1,12 +1,22 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist';
 import { useEffect, useRef, useState } from 'react';
-import type { PdfPagesProps, PdfViewer } from '../../services/pdfViewer';
+import type {
+  PdfPagesProps,
+  PdfProblem,
+  PdfViewer,
+} from '../../services/pdfViewer';
 
 const CANVAS_STYLE = {
   width: '100%',
   height: '100%',
   objectFit: 'contain',
 } as const;
+
+const PROBLEM_BY_ERROR_NAME: Record<string, PdfProblem> = {
+  PasswordException: 'locked',
+  InvalidPDFException: 'damaged',
+  UnknownErrorException: 'damaged',
+};
 
 async function startOpening(bytes: Uint8Array) {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
@@ -70,8 +80,11 @@ function Pages({ bytes, whileOpening, pager, ...props }: PdfPagesProps) {
     const opening = startOpening(bytes);
     opening
       .then(task => task.promise)
-      .then(setPdf, (error: Error) =>
-        onProblem(error.name === 'PasswordException' ? 'locked' : 'damaged'),
+      .then(
+        pdfDocument =>
+          pdfDocument.numPages > 0 ? setPdf(pdfDocument) : onProblem('damaged'),
+        (error: Error) =>
+          onProblem(PROBLEM_BY_ERROR_NAME[error.name] ?? 'viewerUnavailable'),
       );
     return () =>
       void opening.then(task => task.destroy()).catch(() => undefined);

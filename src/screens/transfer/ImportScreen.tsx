@@ -10,7 +10,6 @@ import { NEWER_VERSION, UNREADABLE } from '../../formats/signFile/refusals';
 import { useAppDispatch } from '../../store/hooks';
 import { previewSignFile } from '../../store/thunks/importSignFile';
 import { messageFor } from '../../types/refusal';
-import type { ScreenProps } from '../../types/routes';
 
 const ADVICE: Record<string, string> = {
   [UNREADABLE]:
@@ -18,11 +17,7 @@ const ADVICE: Record<string, string> = {
   [NEWER_VERSION]: 'Update Hailcard, then open the file again.',
 };
 
-interface Props extends Pick<ScreenProps<'Import'>, 'navigation'> {
-  bytes: Uint8Array;
-}
-
-function SignFile({ bytes, navigation }: Props) {
+function SignFile({ bytes }: { bytes: Uint8Array }) {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
   const { value: contents, error } = useOutcome(() =>
@@ -30,14 +25,8 @@ function SignFile({ bytes, navigation }: Props) {
   );
   const summary = contents && summaryOf(contents);
 
-  function showImported() {
-    const hasSigns = contents?.signs.length || contents?.decks.length;
-    if (!navigation.isFocused()) return;
-    navigation.popTo('Tabs', { screen: hasSigns ? 'Gallery' : 'Logos' });
-  }
-
   if (error) {
-    const title = messageFor(error, UNREADABLE);
+    const title = messageFor(error, "Import couldn't start. Try again.");
     const message = ADVICE[title] ?? 'Nothing was imported.';
     return (
       <NoFile isProblem heading="Import" title={title} message={message} />
@@ -52,7 +41,7 @@ function SignFile({ bytes, navigation }: Props) {
     <Screen>
       <Header title="Import" subtitle={summary} onBack={goBack} />
       {contents ? (
-        <ImportPreview contents={contents} onImported={showImported} />
+        <ImportPreview contents={contents} />
       ) : (
         <Busy label="Reading the file" />
       )}
@@ -60,8 +49,8 @@ function SignFile({ bytes, navigation }: Props) {
   );
 }
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+export function ImportScreen() {
   const file = useArrival('Import');
   if (!file) return <NoFile heading="Import" title="No file is open" />;
-  return <SignFile key={file.id} bytes={file.bytes} navigation={navigation} />;
+  return <SignFile key={file.id} bytes={file.bytes} />;
 }
