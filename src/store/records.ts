@@ -13,7 +13,7 @@ export const recordsEdited = createAction<RecordChange>('records/edited');
 /** A change that comes from storage, and so needs no saving. */
 export const recordsArrived = createAction<RecordChange>('records/arrived');
 
-const isRecordChange = isAnyOf(recordsEdited, recordsArrived);
+export const isRecordChange = isAnyOf(recordsEdited, recordsArrived);
 
 export type RecordTable<K extends RecordKind> = EntityState<
   RecordOf<K>,

@@ -11,6 +11,7 @@ import {
   duplicateDeck,
   renameDeck,
 } from '../../src/store/thunks/decks';
+import { editSign } from '../../src/store/thunks/signs';
 import { applyDesignToDeck, removeSlide } from '../../src/store/thunks/slides';
 import { aDeck, aSign } from '../support/records';
 import { servicesHolding, startStore } from '../support/store';
@@ -98,4 +99,18 @@ test("one design for all keeps each guest's words and any logo slide, and can be
   ]);
   undo(store);
   expect(signsOf(store)).toEqual(before);
+});
+
+test('Undo is withdrawn when a record that it restores is edited', async () => {
+  const store = await start();
+  store.dispatch(applyDesignToDeck('deck', SIGNS[0]));
+  store.dispatch(editSign('ben', { nameText: 'Ben Okoro' }));
+  expect(store.getState().notice).toBeNull();
+});
+
+test('Undo stays available when an unrelated record is edited', async () => {
+  const store = await start();
+  store.dispatch(applyDesignToDeck('deck', SIGNS[0]));
+  store.dispatch(renameDeck('deck', 'Gala'));
+  expect(store.getState().notice.undo).toEqual({ put: { signs: [SIGNS[1]] } });
 });
