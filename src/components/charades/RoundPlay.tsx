@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   answer: { flex: 1, minHeight: 64 },
   countdown: {
     fontSize: 32,
+    lineHeight: 40,
     fontVariant: ['tabular-nums'],
     marginHorizontal: SPACE.s,
   },
