@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from 'react';
+import { useRef, type KeyboardEvent } from 'react';
 import {
   Platform,
   Pressable,
@@ -16,8 +16,37 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * A browser emits a click when a long press ends, and it would hit the sheet
+ * that `onLongPress` opened. The returned props cancel that click.
+ */
+function useLongPressProps(
+  onLongPress: PressableProps['onLongPress'],
+): PressableProps {
+  const hasLongPressed = useRef(false);
+  if (Platform.OS !== 'web' || !onLongPress) return { onLongPress };
+  return {
+    onLongPress(event) {
+      hasLongPressed.current = true;
+      onLongPress(event);
+    },
+    onTouchStart() {
+      hasLongPressed.current = false;
+    },
+    onTouchEnd(event) {
+      if (hasLongPressed.current && event.cancelable) event.preventDefault();
+    },
+  };
+}
+
 /** The base of every control: a button that shows pressed and disabled. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  onLongPress,
+  ...rest
+}: TouchableProps) {
+  const longPressProps = useLongPressProps(onLongPress);
   // react-native-web lets Space press a button, but not a checkbox.
   const keys = Platform.OS === 'web' &&
     rest.role === 'checkbox' && {
@@ -37,6 +66,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps) {
         disabled && styles.disabled,
       ]}
       {...keys}
+      {...longPressProps}
       {...rest}
     />
   );
