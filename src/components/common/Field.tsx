@@ -1,8 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { SPACE, themedStyles, usePalette, useScheme } from '../../theme';
 import { fitsTextLimit, TEXT_TOO_LONG } from '../../types/fields';
 import { Icon, type IconName } from './Icon';
+import { SheetStateContext } from './SheetStateContext';
 import { Text } from './Text';
 
 export interface FieldProps extends TextInputProps {
@@ -18,7 +26,7 @@ export interface FieldProps extends TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   error?: string | null;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** Holds exactly what was typed: nothing is corrected, capitalised or cut. */
@@ -30,6 +38,8 @@ export function Field({
   icon,
   trailing,
   error,
+  ref,
+  autoFocus,
   onChangeText,
   onFocus,
   onBlur,
@@ -43,6 +53,14 @@ export function Field({
   const [wasTooLong, setWasTooLong] = useState(false);
   const hintTone = prominent ? 'primary' : 'muted';
   const problem = wasTooLong ? TEXT_TOO_LONG : error;
+
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  const sheetState = useContext(SheetStateContext);
+  // Focus requested before a Modal is shown gets lost, or opens no keyboard.
+  useEffect(() => {
+    if (autoFocus && sheetState === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetState, inputRef]);
 
   function change(text: string) {
     const fits = unlimited || fitsTextLimit(text);
@@ -67,7 +85,9 @@ export function Field({
       >
         {icon && <Icon name={icon} size={18} tone={hintTone} />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && sheetState === undefined}
           autoCorrect={false}
           spellCheck={false}
           autoComplete="off"

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles, useLayout } from '../../theme';
 import { IconButton } from './Button';
+import { SheetStateContext } from './SheetStateContext';
 import { Text } from './Text';
 
 /** Closes the sheet, and runs `then` once another may open. */
@@ -30,6 +31,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
+  const [isShown, setIsShown] = useState(false);
   const [leaving, setLeaving] = useState<{ finish(): void }>();
 
   const close: CloseSheet = then => {
@@ -41,7 +43,11 @@ export function Sheet({ title, onClose, tall, children }: Props) {
     if (Platform.OS === 'ios') setLeaving({ finish });
     else finish();
   };
-  const content = typeof children === 'function' ? children(close) : children;
+  const content = (
+    <SheetStateContext value={isShown ? 'open' : 'opening'}>
+      {typeof children === 'function' ? children(close) : children}
+    </SheetStateContext>
+  );
 
   return (
     <Modal
@@ -52,6 +58,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       visible={!leaving}
+      onShow={() => setIsShown(true)}
       onDismiss={leaving?.finish}
       onRequestClose={onClose}
     >
