@@ -61,6 +61,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   rail: {
+    overflow: 'hidden',
     borderRightWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
@@ -72,7 +73,7 @@ const useStyles = themedStyles(palette => ({
     gap: 2,
     paddingVertical: 6,
   },
-  railTab: { width: 84, maxHeight: 72 },
+  railTab: { width: 84, minHeight: 56, maxHeight: 72 },
   pill: {
     width: 56,
     height: 32,

@@ -2,23 +2,27 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { backToFront } from '../../sign/layerEdits';
 import { useAppSelector } from '../../store/hooks';
 import { selectLogosById } from '../../store/slices/logosSlice';
-import { TOUCH_TARGET, useLayout } from '../../theme';
+import { TOUCH_TARGET } from '../../theme';
 import { Chip, ChipRow } from '../common';
 import { KIND_ICONS, nameOfLayer } from './layerNames';
 import type { LayerEditor } from './useLayerEditor';
 
-/** From front to back, so a new layer's chip is in sight. */
+/** The default selection, then the layers in descending z order (newest first). */
 export function LayerChips({ editor }: { editor: LayerEditor }) {
   const logos = useAppSelector(selectLogosById);
-  // A mouse can't scroll sideways, so in a wide window the chips wrap.
-  const { isWide } = useLayout();
   return (
     <ScrollView
       style={styles.rows}
       keyboardShouldPersistTaps="always"
       alwaysBounceVertical={false}
     >
-      <ChipRow label="Layers" scrolls={!isWide}>
+      <ChipRow label="Layers" scrolls>
+        <Chip
+          label="Background"
+          icon="color-fill-outline"
+          selected={!editor.selected}
+          onPress={() => editor.select(undefined)}
+        />
         {backToFront(editor.layers)
           .reverse()
           .map(layer => (
@@ -30,12 +34,6 @@ export function LayerChips({ editor }: { editor: LayerEditor }) {
               onPress={() => editor.select(layer.id)}
             />
           ))}
-        <Chip
-          label="Background"
-          icon="color-fill-outline"
-          selected={!editor.selected}
-          onPress={() => editor.select(undefined)}
-        />
       </ChipRow>
     </ScrollView>
   );

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: 14,
   },
-  grows: { flex: 1 },
+  grows: { flex: 1, paddingHorizontal: SPACE.s },
   label: { flexShrink: 1, fontWeight: '700' },
   tool: {
     minWidth: 56,

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { RADIUS, SPACE, themedStyles, TOUCH_TARGET } from '../../theme';
+import {
+  RADIUS,
+  SPACE,
+  themedStyles,
+  TOUCH_TARGET,
+  useLayout,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -48,16 +54,23 @@ export function Chip({ label, icon, selected, fills, ...rest }: Props) {
 interface RowProps {
   /** Names the group for screen readers. */
   label: string;
-  /** One line that scrolls sideways, in place of wrapping. */
+  /** Scrolls horizontally instead of wrapping, except in a wide layout. */
   scrolls?: boolean;
   children: ReactNode;
 }
 
 export function ChipRow({ label, scrolls, children }: RowProps) {
   const styles = useStyles();
+  const { isWide } = useLayout();
+  // A mouse can't drag a horizontal ScrollView.
+  const isScrollable = scrolls && !isWide;
   return (
-    <View role="group" aria-label={label} style={!scrolls && styles.wrapping}>
-      {scrolls ? (
+    <View
+      role="group"
+      aria-label={label}
+      style={!isScrollable && styles.wrapping}
+    >
+      {isScrollable ? (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="always"
@@ -130,7 +143,7 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  fills: { flexGrow: 1 },
+  fills: { flexGrow: 1, maxWidth: '100%' },
   tight: { paddingHorizontal: 6 },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
   text: { flexShrink: 1 },

@@ -24,8 +24,13 @@ export function Header({ title, subtitle, onBack, children }: Props) {
           onPress={onBack}
         />
       )}
-      <View style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={1}>
+      <View style={[styles.titles, isShort && styles.inlineTitles]}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {!!subtitle && (
@@ -50,4 +55,6 @@ const styles = StyleSheet.create({
   short: { minHeight: 48 },
   back: { marginLeft: -SPACE.m },
   titles: { flex: 1 },
+  inlineTitles: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.m },
+  title: { flexShrink: 1 },
 });

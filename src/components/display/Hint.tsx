@@ -44,7 +44,7 @@ export function ExitHint({ takesClicks }: { takesClicks: boolean }) {
   if (turn > EXIT_HINTS) return null;
   const atDesk = takesClicks ? 'press Esc' : 'press Esc or double-click';
   const how = screen.isHandheld()
-    ? 'tap with two fingers or swipe down from the top'
+    ? 'tap two fingers or swipe down from the top'
     : atDesk;
   return <Hint text={`To leave, ${how}`} />;
 }

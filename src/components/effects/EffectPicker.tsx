@@ -5,7 +5,15 @@ import { useAppDispatch } from '../../store/hooks';
 import { editSign } from '../../store/thunks/signs';
 import { useLayout } from '../../theme';
 import type { Sign } from '../../types/sign';
-import { Button, ChipChoice, Message, Sheet, Text, Touchable } from '../common';
+import {
+  Button,
+  ChipChoice,
+  Message,
+  Sheet,
+  Text,
+  ToolButton,
+  Touchable,
+} from '../common';
 import { SignPreview } from '../sign';
 import { Confetti } from './Confetti';
 import { useSignEffect } from './useSignEffect';
@@ -69,10 +77,10 @@ export function EffectPicker({ sign }: { sign: Sign }) {
   const isOn = effectOf(sign) !== undefined;
   return (
     <>
-      <Button
+      <ToolButton
         label="Effects"
         icon={isOn ? 'sparkles' : 'sparkles-outline'}
-        variant={isOn ? 'tinted' : 'secondary'}
+        variant={isOn ? 'tinted' : 'plain'}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

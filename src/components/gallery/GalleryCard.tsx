@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { isDeck, type GalleryItem } from '../../store/gallery';
-import { useAppSelector } from '../../store/hooks';
-import { selectSign } from '../../store/slices/signsSlice';
 import { SPACE, themedStyles, TOUCH_TARGET } from '../../theme';
-import type { Deck } from '../../types/deck';
-import type { Size } from '../../types/scene';
-import { Card, countOf, Icon, IconButton, Text, Touchable } from '../common';
+import { Card, Icon, IconButton, Text, Touchable } from '../common';
 import { SignThumbnail } from '../sign';
+import { DeckCover } from './DeckCover';
 import { editedLabel } from './editedLabel';
 
 interface Props {
@@ -18,14 +15,6 @@ interface Props {
   isSelected: boolean | undefined;
   onToggle(id: string): void;
   onMenu(item: GalleryItem): void;
-}
-
-function DeckCover({ deck, ...size }: Size & { deck: Deck }) {
-  const first = useAppSelector(state =>
-    selectSign(state, deck.signIds[0] ?? ''),
-  );
-  if (!first) return <Icon name="layers-outline" size={28} tone="muted" />;
-  return <SignThumbnail sign={first} {...size} />;
 }
 
 export const GalleryCard = memo(function GalleryCard(props: Props) {
@@ -69,12 +58,7 @@ export const GalleryCard = memo(function GalleryCard(props: Props) {
           {item.title}
         </Text>
         <View style={styles.facts}>
-          {isDeck(item) && (
-            <Text variant="small" tone="primary" numberOfLines={1}>
-              {countOf(item.signIds.length, 'sign')}
-            </Text>
-          )}
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={2}>
             {editedLabel(item.updatedAt)}
           </Text>
         </View>

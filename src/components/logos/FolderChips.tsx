@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectFolderNames } from '../../store/slices/logoFoldersSlice';
-import { SPACE, useLayout } from '../../theme';
+import { SPACE } from '../../theme';
 import { Chip, ChipRow, IconButton } from '../common';
 import { FolderMenu, type FolderStep } from './FolderMenu';
 
@@ -15,13 +15,11 @@ interface Props {
 export function FolderChips({ folder, onChange }: Props) {
   const names = useAppSelector(selectFolderNames);
   const [step, setStep] = useState<FolderStep>();
-  // A mouse can't drag a row sideways.
-  const scrolls = !useLayout().isWide;
 
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
-        <ChipRow label="Folders" scrolls={scrolls}>
+        <ChipRow label="Folders" scrolls>
           <Chip label="All" selected={!folder} onPress={() => onChange(null)} />
           {names.map(name => (
             <Chip

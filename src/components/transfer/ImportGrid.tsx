@@ -81,7 +81,7 @@ export function ImportGrid({ contents }: { contents: SignFileContents }) {
     // Inside the card's border.
     const size = { width: cellWidth - 2, height: cellWidth * PICTURE_RATIO };
     return (
-      <Card>
+      <Card accessible tabIndex={0}>
         <View style={[styles.blank, size]}>
           {sign && <SignThumbnail sign={sign} logos={logos} {...size} />}
           {logo && <LogoTile logo={logo} style={styles.logo} />}
