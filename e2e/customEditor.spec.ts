@@ -1,6 +1,6 @@
 import { newLayer } from '../src/sign/newLayer';
 import { fixtureBytes } from '../test/support/fixtures';
-import { aLogo, aSign } from '../test/support/records';
+import { aDeck, aLogo, aSign } from '../test/support/records';
 import { button, drawnSign, expect, field, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { inkOf } from './support/display';
@@ -171,4 +171,24 @@ test('a sign takes 100 layers and refuses another', async ({ page }) => {
   await stored(page).toHaveProperty('layers.length', 100);
   await button(page, 'Add layer').click();
   await expect(page.getByRole('alert')).toContainText('at most 100 layers');
+});
+
+test('Add names applies a custom design to each guest', async ({ page }) => {
+  const layers = [
+    newLayer('name', { role: 'name' }),
+    newLayer('greeting', { text: 'Welcome' }),
+  ];
+  await seedLibrary(page, {
+    signs: [aSign('ana', { nameText: 'Ana', templateId: 'custom', layers })],
+    decks: [aDeck('panel', [])],
+  });
+  await page.goto('/decks/panel/names');
+  await field(page, 'Names').fill('Ben Okoro\nCho Min');
+  await button(page, 'Design').click();
+  await button(page, 'Ana').click();
+  await button(page, 'Add 2 signs').click();
+  await button(page, 'Play').click();
+  await expect(
+    drawnSign(page.getByTestId('stage'), 'Ben Okoro, Welcome'),
+  ).toBeVisible();
 });

@@ -56,7 +56,7 @@ test('the first screen needs at most 1.1 MB of script, and no PDF, zip or CSV co
   expect(gzipped.length).toBeLessThanOrEqual(1_100_000);
   const marks = [
     '/Type3',
-    'InvalidPDFException',
+    'RenderingCancelledException',
     'Corrupted zip',
     'UndetectableDelimiter',
   ];
