@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, useLayout } from '../../theme';
 import { IconButton } from './Button';
@@ -12,18 +12,22 @@ interface Props {
   children?: ReactNode;
 }
 
+const BackButton = memo(function BackButton({ onPress }: { onPress(): void }) {
+  return (
+    <IconButton
+      label="Back"
+      icon="chevron-back"
+      style={styles.back}
+      onPress={onPress}
+    />
+  );
+});
+
 export function Header({ title, subtitle, onBack, children }: Props) {
   const { isShort } = useLayout();
   return (
     <View style={[styles.header, isShort && styles.short]}>
-      {onBack && (
-        <IconButton
-          label="Back"
-          icon="chevron-back"
-          style={styles.back}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       <View style={[styles.titles, isShort && styles.inlineTitles]}>
         <Text
           variant="title"

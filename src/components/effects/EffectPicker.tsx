@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { effectOf, EFFECTS } from '../../play/effects';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSign } from '../../store/slices/signsSlice';
 import { editSign } from '../../store/thunks/signs';
 import { useLayout } from '../../theme';
 import type { Sign } from '../../types/sign';
@@ -72,22 +73,32 @@ function EffectChoice({ sign }: { sign: Sign }) {
   );
 }
 
-export function EffectPicker({ sign }: { sign: Sign }) {
+function EffectSheet({ signId, onClose }: { signId: string; onClose(): void }) {
+  const sign = useAppSelector(state => selectSign(state, signId));
+  return (
+    <Sheet title="Effects" onClose={onClose}>
+      {sign && <EffectChoice sign={sign} />}
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function EffectPicker({ signId }: { signId: string }) {
   const [isOpen, setIsOpen] = useState(false);
-  const isOn = effectOf(sign) !== undefined;
+  const hasEffect = useAppSelector(state => {
+    const sign = selectSign(state, signId);
+    return sign !== undefined && effectOf(sign) !== undefined;
+  });
   return (
     <>
       <ToolButton
         label="Effects"
-        icon={isOn ? 'sparkles' : 'sparkles-outline'}
-        variant={isOn ? 'tinted' : 'plain'}
+        icon={hasEffect ? 'sparkles' : 'sparkles-outline'}
+        variant={hasEffect ? 'tinted' : 'plain'}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Effects" onClose={() => setIsOpen(false)}>
-          <EffectChoice sign={sign} />
-          <Button label="Done" onPress={() => setIsOpen(false)} />
-        </Sheet>
+        <EffectSheet signId={signId} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

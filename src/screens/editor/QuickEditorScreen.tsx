@@ -1,18 +1,17 @@
 import { useCallback, useEffect } from 'react';
 import {
-  ActionBar,
-  Button,
   Header,
-  IconButton,
   Missing,
   PreviewLayout,
   Screen,
-  ToolButton,
   useGoBack,
   useSelectorWhileFocused,
 } from '../../components/common';
+import {
+  EditorActionBar,
+  ExportButton,
+} from '../../components/editor/EditorActions';
 import { SignForm } from '../../components/editor/SignForm';
-import { EffectPicker } from '../../components/effects/EffectPicker';
 import { SignPreview } from '../../components/sign';
 import { useAppDispatch } from '../../store/hooks';
 import { selectSign } from '../../store/slices/signsSlice';
@@ -51,25 +50,11 @@ export function QuickEditorScreen({
   return (
     <Screen>
       <Header title={sign.title} onBack={goBack}>
-        <IconButton
-          label="Export"
-          icon="share-outline"
-          onPress={() =>
-            navigation.navigate('Export', { kind: 'sign', id: signId })
-          }
-        />
+        <ExportButton signId={signId} />
       </Header>
       <PreviewLayout preview={<SignPreview sign={sign} placeholder />}>
         <SignForm sign={sign} onChange={change} onSubmit={display} />
-        <ActionBar>
-          <ToolButton
-            label="Custom editor"
-            icon="color-wand-outline"
-            onPress={() => navigation.navigate('CustomEditor', { signId })}
-          />
-          <EffectPicker sign={sign} />
-          <Button label="Display" icon="expand" grows onPress={display} />
-        </ActionBar>
+        <EditorActionBar signId={signId} />
       </PreviewLayout>
     </Screen>
   );

@@ -6,10 +6,13 @@ import { readNote, writeNote, type Edit } from './closingNote';
 import { parseRecord, toChange, toEntries, type Entries } from './entries';
 import { merge } from './merge';
 import { readRecords } from './readRecords';
-import { fileOf, withoutReferences } from './references';
+import { fileOf, referencesOf, withoutReferences } from './references';
 import { discardFiles, writeEntries, type Disk } from './writeEntries';
 
 export const SAVE_FAILED = "Couldn't save – free up space";
+
+// Above this count, listing all keys is cheaper than reading the records.
+const MAX_KEYS_TO_COMPARE = 20;
 
 export interface NewFile {
   path: string;
@@ -72,7 +75,8 @@ export class Library {
   save(): Promise<void> {
     return this.alone(async () => {
       if (!this.hasEdits) return;
-      if (this.disk.windows) await this.catchUp([...this.edits.keys()]);
+      if (await this.mayHaveConflicts())
+        await this.catchUp([...this.edits.keys()]);
       this.showMended(new Map(), [...this.edits.keys()]);
       const batch: Entries = new Map();
       for (const [key, { record }] of this.edits) batch.set(key, record);
@@ -127,6 +131,20 @@ export class Library {
       }
       this.disk.windows?.announce([...batch.keys()]);
     }
+  }
+
+  /** False if no other window has changed an edited record or one it references. */
+  private async mayHaveConflicts(): Promise<boolean> {
+    if (!this.disk.windows) return false;
+    const keys = [...this.edits].flatMap(([key, { record }]) =>
+      record ? [key, ...referencesOf(record)] : [key],
+    );
+    const hasRemoval = [...this.edits.values()].some(edit => !edit.record);
+    if (hasRemoval || keys.length > MAX_KEYS_TO_COMPARE) return true;
+    const { records } = await readRecords(this.disk.keyValue, keys);
+    return keys.some(
+      key => !isSameRecord(key, this.stored.get(key), records.get(key)),
+    );
   }
 
   /** Takes in what other windows have added, removed, or stored under `wanted`. */
