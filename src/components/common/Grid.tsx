@@ -7,6 +7,8 @@ import { useMeasuredSize } from './useMeasuredSize';
 
 const GAP = SPACE.m;
 const EDGE = SPACE.page - GAP / 2;
+// FlashList's native default. Its web default of 500 mounts twice the hidden rows.
+const DRAW_DISTANCE = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface Props<Item extends { id: string }> {
@@ -39,6 +41,7 @@ export function Grid<Item extends { id: string }>(props: Props<Item>) {
           ref={list}
           data={props.items}
           numColumns={columns}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={idOf}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -8,11 +8,10 @@ import {
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useAppDispatch } from '../../store/hooks';
-import { selectDeckSigns } from '../../store/slices/decksSlice';
 import { moveSlide } from '../../store/thunks/slides';
 import { FORM_WIDTH, SPACE } from '../../theme';
 import type { Deck } from '../../types/deck';
-import { useSelectorWhileFocused } from '../common';
+import type { Sign } from '../../types/sign';
 import { occurrenceKeys } from './occurrenceKeys';
 import { SlideMenu } from './SlideMenu';
 import { SlideRow } from './SlideRow';
@@ -27,11 +26,13 @@ function lendScrollTo(list: FlatList | null) {
   });
 }
 
-export function SlideList({ deck }: { deck: Deck }) {
+interface Props {
+  deck: Deck;
+  signs: Sign[];
+}
+
+export const SlideList = memo(function SlideList({ deck, signs }: Props) {
   const dispatch = useAppDispatch();
-  const signs = useSelectorWhileFocused(state =>
-    selectDeckSigns(state, deck.id),
-  );
   const [menuAt, setMenuAt] = useState(-1);
   const height = Math.round(
     ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
@@ -82,7 +83,7 @@ export function SlideList({ deck }: { deck: Deck }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

@@ -10,11 +10,12 @@ import {
   PromptSheet,
   Screen,
   useGoBack,
+  useSelectorWhileFocused,
 } from '../../components/common';
 import { AddSignsSheet } from '../../components/slides/AddSignsSheet';
 import { SlideList } from '../../components/slides/SlideList';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDeck } from '../../store/slices/decksSlice';
+import { selectDeck, selectDeckSigns } from '../../store/slices/decksSlice';
 import { dropDeckIfBlank, renameDeck } from '../../store/thunks/decks';
 import { saveNow } from '../../store/thunks/storage';
 import { useLayout } from '../../theme';
@@ -29,6 +30,9 @@ export function DeckEditorScreen({
   const goBack = useGoBack();
   const { isShort } = useLayout();
   const deck = useAppSelector(state => selectDeck(state, deckId));
+  const signs = useSelectorWhileFocused(state =>
+    selectDeckSigns(state, deckId),
+  );
   const [sheet, setSheet] = useState<'rename' | 'addSigns'>();
   const closeSheet = () => setSheet(undefined);
 
@@ -84,7 +88,7 @@ export function DeckEditorScreen({
           {!isShort && addButtons}
         </EmptyState>
       ) : (
-        <SlideList deck={deck} />
+        <SlideList deck={deck} signs={signs} />
       )}
       <ActionBar>
         {isShort && addButtons}
