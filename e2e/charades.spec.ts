@@ -1,6 +1,7 @@
 import { button, expect, field, test } from './support/app';
 import { expectAccessible } from './support/axe';
-import { storedRecords } from './support/library';
+import { seedLibrary, storedRecords } from './support/library';
+import { doubleTap } from './support/touch';
 
 const card = page => page.getByRole('img', { name: /./ });
 const word = page => card(page).getAttribute('aria-label');
@@ -103,4 +104,23 @@ test('a word list is created, played, edited and deleted', async ({ page }) => {
   await button(page, 'Delete list').tap();
   await button(page, 'Delete').tap();
   await expect(page.getByText('No word lists yet')).toBeVisible();
+});
+
+test('a double tap on Start round scores no point', async ({ page }) => {
+  const game = {
+    id: 'current',
+    state: 'roundEnd',
+    teams: [{ name: 'Red', score: 0 }],
+    currentTeam: 0,
+    roundSeconds: 60,
+    levelFilter: [1],
+    subjectIds: ['animals'],
+    usedWordIds: [],
+  };
+  await seedLibrary(page, { games: [game] });
+  await page.goto('/charades/game');
+  const { y, height } = await button(page, 'Start round').boundingBox();
+  await doubleTap(page, { x: 290, y: y + height / 2 });
+  await expect(button(page, 'Correct')).toBeVisible();
+  await expect(page.getByText('0 points')).toBeVisible();
 });

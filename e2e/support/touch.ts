@@ -25,3 +25,18 @@ export async function touchScreen(page) {
     },
   };
 }
+
+/** Taps `point` twice. The event timestamps are 200 ms apart on any machine. */
+export async function doubleTap(page, point) {
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  for (const timestamp of [startSeconds, startSeconds + 0.2]) {
+    for (const event of [
+      { type: 'touchStart', touchPoints: [point] },
+      { type: 'touchEnd', touchPoints: [] },
+    ]) {
+      await session.send('Input.dispatchTouchEvent', { ...event, timestamp });
+    }
+    await page.waitForTimeout(200);
+  }
+}

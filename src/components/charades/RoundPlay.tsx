@@ -58,6 +58,7 @@ export function RoundPlay({ game, round }: { game: Game; round: Round }) {
         <ActionBar>
           <Button
             label="Skip"
+            isIrreversible
             icon="play-skip-forward-outline"
             variant="secondary"
             style={styles.answer}
@@ -65,6 +66,7 @@ export function RoundPlay({ game, round }: { game: Game; round: Round }) {
           />
           <Button
             label="Correct"
+            isIrreversible
             icon="checkmark"
             style={styles.answer}
             onPress={() => dispatch(makeMove(answer(true)))}

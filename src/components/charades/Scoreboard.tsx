@@ -57,6 +57,7 @@ export function Scoreboard({ game }: { game: Game }) {
           label={isOver ? 'New game' : 'Start round'}
           icon={isOver ? 'refresh' : 'play'}
           grows
+          isIrreversible
           onPress={isOver ? toSetup : () => dispatch(makeMove(startRound))}
         />
       </ActionBar>

@@ -40,6 +40,7 @@ export function ConfirmSheet({ canConfirm = true, children, ...props }: Props) {
                 label={props.confirmLabel}
                 variant={props.isDestructive ? 'danger' : 'primary'}
                 disabled={!canConfirm}
+                isIrreversible
                 grows
                 onPress={confirm}
               />

@@ -1,59 +1,51 @@
-import { useRef, type KeyboardEvent } from 'react';
+import { useId, type KeyboardEvent } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { recordTap } from './tapHistory';
+import { useLongPressProps } from './useLongPressProps';
 
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress'
 > {
   onPress?(): void;
+  /** Ignores a double tap that began on another control. */
+  isIrreversible?: boolean;
   style?: StyleProp<ViewStyle>;
-}
-
-/**
- * A browser emits a click when a long press ends, and it would hit the sheet
- * that `onLongPress` opened. The returned props cancel that click.
- */
-function useLongPressProps(
-  onLongPress: PressableProps['onLongPress'],
-): PressableProps {
-  const hasLongPressed = useRef(false);
-  if (Platform.OS !== 'web' || !onLongPress) return { onLongPress };
-  return {
-    onLongPress(event) {
-      hasLongPressed.current = true;
-      onLongPress(event);
-    },
-    onTouchStart() {
-      hasLongPressed.current = false;
-    },
-    onTouchEnd(event) {
-      if (hasLongPressed.current && event.cancelable) event.preventDefault();
-    },
-  };
 }
 
 /** The base of every control: a button that shows pressed and disabled. */
 export function Touchable({
   style,
   disabled,
+  isIrreversible,
+  onPress,
   onLongPress,
   ...rest
 }: TouchableProps) {
   const longPressProps = useLongPressProps(onLongPress);
+  const controlId = `${useId()} ${rest['aria-label']}`;
+
+  function handlePress(event?: GestureResponderEvent) {
+    const { isStrayDoubleTap } = recordTap(controlId, event);
+    if (isIrreversible && isStrayDoubleTap) return;
+    onPress?.();
+  }
+
   // react-native-web lets Space press a button, but not a checkbox.
   const keys = Platform.OS === 'web' &&
     rest.role === 'checkbox' && {
       onKeyDown(event: KeyboardEvent) {
         if (event.key !== ' ' || disabled) return;
         event.preventDefault();
-        rest.onPress?.();
+        onPress?.();
       },
     };
   return (
@@ -65,6 +57,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={handlePress}
       {...keys}
       {...longPressProps}
       {...rest}
