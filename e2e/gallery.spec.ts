@@ -1,7 +1,7 @@
 import { aDeck, aSign } from '../test/support/records';
 import { button, drawnSign, expect, field, test } from './support/app';
 import { seedLibrary, storedRecords } from './support/library';
-import { touchScreen } from './support/touch';
+import { doubleTap, touchScreen } from './support/touch';
 
 const SIGNS = [
   aSign('ana', { nameText: 'Ana Silva' }),
@@ -114,6 +114,18 @@ test('cancelling a deletion keeps the sign', async ({ page }) => {
   await expectCardTitles(page, ['Ana Silva']);
 });
 
+test('a double tap on Delete does not confirm the deletion', async ({
+  page,
+}) => {
+  await openGallery(page, { signs: [SIGNS[0]] });
+  await button(page, 'More for Ana Silva').tap();
+  const { y, height } = await button(page, 'Delete').boundingBox();
+  await doubleTap(page, { x: 290, y: y + height / 2 });
+  await expect(page.getByText('Delete “Ana Silva”?')).toBeVisible();
+  await button(page, 'Cancel').tap();
+  await expectCardTitles(page, ['Ana Silva']);
+});
+
 test('deleting a sign removes it from its deck', async ({ page }) => {
   const decks = [aDeck('deck', ['ana', 'ben'])];
   await openGallery(page, { signs: SIGNS, decks });
@@ -157,6 +169,21 @@ test.describe('a sign made for a deck', () => {
       await expectCardTitles(page, expectedTitles);
     });
   }
+
+  test('deleting the deck keeps the sign by default', async ({ page }) => {
+    await chooseMenuAction(page, 'Morning panel', 'Delete');
+    await button(page, 'Delete').tap();
+    await expectCardTitles(page, ['Ana Silva', 'Cho Min']);
+  });
+
+  test('deleting a selection can include the sign', async ({ page }) => {
+    await button(page, 'Select').tap();
+    await button(page, 'Select all').tap();
+    await button(page, 'Delete selected').tap();
+    await page.getByRole('switch', { name: 'Also delete 1 sign' }).tap();
+    await button(page, 'Delete').tap();
+    await expect(page.getByText('No signs yet')).toBeVisible();
+  });
 
   test('search finds the sign and its deck', async ({ page }) => {
     await field(page, 'Search').fill('cho');

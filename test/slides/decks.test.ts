@@ -81,7 +81,7 @@ test('a removed sign comes out from under its deck', async () => {
 
 test('a deck may take along only the signs made for it that no other uses', async () => {
   const store = await start([DECK, aDeck('other', ['ben'])]);
-  expect(selectOwnSignIds(store.getState(), 'deck')).toEqual(['ana']);
+  expect(selectOwnSignIds(store.getState(), ['deck'])).toEqual(['ana']);
 });
 
 test("one design for all keeps each guest's words and any logo slide, and can be undone", async () => {

@@ -1,9 +1,22 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { isDeck, type GalleryItem } from '../../store/gallery';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDecks } from '../../store/slices/decksSlice';
+import { selectDecks, selectOwnSignIds } from '../../store/slices/decksSlice';
 import { deleteItems } from '../../store/thunks/deleteItems';
-import { ConfirmSheet, countOf } from '../common';
-import { DeleteDeckSheet } from '../slides/DeleteDeckSheet';
+import { Card, ConfirmSheet, countOf, SwitchRow } from '../common';
+
+/** Returns the quoted title of a single item, or counts: "2 signs and 1 deck". */
+function describeItems(items: GalleryItem[]): string {
+  if (items.length === 1) return `“${items[0]?.title}”`;
+  const deckCount = items.filter(isDeck).length;
+  const signCount = items.length - deckCount;
+  const counts = [
+    signCount > 0 && countOf(signCount, 'sign'),
+    deckCount > 0 && countOf(deckCount, 'deck'),
+  ];
+  return counts.filter(Boolean).join(' and ');
+}
 
 interface Props {
   items: GalleryItem[];
@@ -12,37 +25,49 @@ interface Props {
 
 export function DeleteItemsSheet({ items, onClose }: Props) {
   const dispatch = useAppDispatch();
-  const allDecks = useAppSelector(selectDecks);
-  const only = items.length === 1 ? items[0] : undefined;
-  if (only && isDeck(only)) {
-    return <DeleteDeckSheet deck={only} onClose={onClose} />;
-  }
-
-  const ids = new Set(items.map(item => item.id));
-  const decks = items.filter(isDeck).map(deck => deck.id);
-  const signs = items.filter(item => !isDeck(item)).map(sign => sign.id);
-  const shortened = allDecks.filter(
-    deck => !ids.has(deck.id) && deck.signIds.some(id => ids.has(id)),
+  const [includesOwnSigns, setIncludesOwnSigns] = useState(false);
+  const itemIds = new Set(items.map(item => item.id));
+  const deckIds = items.filter(isDeck).map(deck => deck.id);
+  const signIds = items.filter(item => !isDeck(item)).map(sign => sign.id);
+  const ownSignIds = useAppSelector(
+    state => selectOwnSignIds(state, deckIds).filter(id => !itemIds.has(id)),
+    shallowEqual,
   );
-  const counts = [
-    signs.length > 0 && countOf(signs.length, 'sign'),
-    decks.length > 0 && countOf(decks.length, 'deck'),
-  ];
+  const affectedDecks = useAppSelector(selectDecks).filter(
+    deck => !itemIds.has(deck.id) && deck.signIds.some(id => itemIds.has(id)),
+  );
   const consequences = [
     "This can't be undone.",
-    shortened.length > 0 &&
-      `${only ? 'It' : 'They'} will also leave ${countOf(shortened.length, 'deck')}.`,
-    decks.length > 0 && "A deck's own signs stay in the gallery.",
+    affectedDecks.length > 0 &&
+      `${items.length === 1 ? 'It' : 'They'} will also leave ${countOf(affectedDecks.length, 'deck')}.`,
+    deckIds.length > 0 &&
+      `A deck's ${includesOwnSigns || signIds.length > 0 ? 'other signs' : 'signs'} stay in the gallery.`,
   ];
+
+  function confirmDeletion() {
+    const signs = includesOwnSigns ? [...signIds, ...ownSignIds] : signIds;
+    void dispatch(deleteItems({ signs, decks: deckIds }));
+  }
 
   return (
     <ConfirmSheet
-      title={`Delete ${only ? `“${only.title}”` : counts.filter(Boolean).join(' and ')}?`}
+      title={`Delete ${describeItems(items)}?`}
       message={consequences.filter(Boolean).join(' ')}
       confirmLabel="Delete"
       isDestructive
-      onConfirm={() => dispatch(deleteItems({ signs, decks }))}
+      onConfirm={confirmDeletion}
       onClose={onClose}
-    />
+    >
+      {ownSignIds.length > 0 && (
+        <Card>
+          <SwitchRow
+            label={`Also delete ${countOf(ownSignIds.length, 'sign')}`}
+            detail={`Made for ${deckIds.length === 1 ? 'this deck' : 'these decks'} and used in no other`}
+            value={includesOwnSigns}
+            onChange={setIncludesOwnSigns}
+          />
+        </Card>
+      )}
+    </ConfirmSheet>
   );
 }
