@@ -68,3 +68,12 @@ test('tapping the preview selects another design', async ({ page }) => {
     fontFamily: 'Inter',
   });
 });
+
+test('the title resets when the field is left empty', async ({ page }) => {
+  await button(page, 'Mrs.').tap();
+  await field(page, 'Next guest').fill('');
+  await field(page, 'Search').tap();
+  await expect(button(page, 'Mrs.')).toBeHidden();
+  await field(page, 'Next guest').fill('Cho Min');
+  await submitAndExpectStored(page, { titleText: '' });
+});

@@ -34,6 +34,9 @@ export function NextGuest({ lastSign }: { lastSign: Sign }) {
   };
   const draft = newSign('next-guest', lastSign.createdAt, fields);
   const hasName = nameText.trim() !== '';
+  const isExpanded = hasFocus || hasName || isChoosingDesign || !!design;
+  // A title chosen for an abandoned name must not apply to the next one.
+  if (title && !isExpanded) setTitle(undefined);
 
   function display() {
     if (!hasName) return;
@@ -69,7 +72,7 @@ export function NextGuest({ lastSign }: { lastSign: Sign }) {
         }
         {...focusHandlers}
       />
-      {(hasFocus || hasName || isChoosingDesign || design) && (
+      {isExpanded && (
         <View style={styles.panel} {...focusHandlers}>
           <Touchable
             aria-label="Change design"
