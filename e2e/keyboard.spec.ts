@@ -1,4 +1,4 @@
-import { button, drawnSign, expect, field, test } from './support/app';
+import { button, drawnSign, expect, field, tab, test } from './support/app';
 import { logoCase } from './support/logos';
 
 test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false });
@@ -40,4 +40,11 @@ test('a guest list is exported by keyboard alone', async ({ page }) => {
   const download = page.waitForEvent('download');
   await activateButtons(page, 'Add 2 signs', 'Export', 'Save PDF');
   expect((await download).suggestedFilename()).toBe('Untitled deck.pdf');
+});
+
+test('an inactive tab takes no keyboard focus', async ({ page }) => {
+  await tab(page, 'Settings').press('Enter');
+  await expect(page.getByText('Default title language')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'None')).toBeFocused();
 });
