@@ -3,7 +3,7 @@ import { fixtureBytes } from '../test/support/fixtures';
 import { aDeck, aLogo, aSign } from '../test/support/records';
 import { button, drawnSign, expect, field, test } from './support/app';
 import { expectAccessible } from './support/axe';
-import { inkOf } from './support/display';
+import { inkOf, openDisplay } from './support/display';
 import { seedLibrary, storedRecords } from './support/library';
 import { loadedLogo } from './support/logos';
 import { touchScreen } from './support/touch';
@@ -191,4 +191,12 @@ test('Add names applies a custom design to each guest', async ({ page }) => {
   await expect(
     drawnSign(page.getByTestId('stage'), 'Ben Okoro, Welcome'),
   ).toBeVisible();
+});
+
+test('Display keeps a custom design in landscape on an upright phone', async ({
+  page,
+}) => {
+  const layers = [newLayer('name', { role: 'name' })];
+  const sign = await openDisplay(page, { templateId: 'custom', layers });
+  await expect(sign).toHaveJSProperty('offsetWidth', 844);
 });

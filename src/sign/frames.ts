@@ -1,5 +1,5 @@
 import type { Box, CappedFrame, Frame, Size } from '../types/scene';
-import type { Sign } from '../types/sign';
+import type { Orientation, Sign } from '../types/sign';
 import { inset } from './boxes';
 
 export const LANDSCAPE: Size = { width: 844, height: 390 };
@@ -10,6 +10,12 @@ const MARGIN = 0.04;
 /** The frame that a sign is previewed and designed on. */
 export const frameOf = (sign: Pick<Sign, 'orientation'>): Size =>
   sign.orientation === 'portrait' ? PORTRAIT : LANDSCAPE;
+
+/** Custom layers are positioned for one frame, so they can't follow the device. */
+export const resolveOrientation = (sign: Sign): Orientation =>
+  sign.templateId === 'custom' && sign.orientation === 'auto'
+    ? 'landscape'
+    : sign.orientation;
 
 export const shortSideOf = ({ width, height }: Size): number =>
   Math.min(width, height);

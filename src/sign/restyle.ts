@@ -1,6 +1,9 @@
+import { colord } from 'colord';
 import type { Layer, Sign, SignChanges } from '../types/sign';
 import { pickedFamily } from './families';
 import { textColourOf } from './looks';
+
+const MIN_TEXT_CONTRAST = 2;
 
 const withText = (
   sign: Sign,
@@ -22,6 +25,27 @@ export function inLook(
   return {
     ...look,
     layers: withText(sign, follows, { colour: look.textColour }),
+  };
+}
+
+/** Sets `background`. Text that loses its contrast on it becomes black or white. */
+export function applyBackground(sign: Sign, background: string): SignChanges {
+  const fallbackColour = textColourOf({ background, textColour: null });
+  function ensureContrast(colour: string) {
+    // Text without contrast on the old background is assumed to be on a shape.
+    const losesContrast =
+      colord(colour).contrast(sign.background) >= MIN_TEXT_CONTRAST &&
+      colord(colour).contrast(background) < MIN_TEXT_CONTRAST;
+    return losesContrast ? fallbackColour : colour;
+  }
+  return {
+    background,
+    textColour: sign.textColour && ensureContrast(sign.textColour),
+    layers: sign.layers.map(layer =>
+      layer.kind === 'text'
+        ? { ...layer, colour: ensureContrast(layer.colour) }
+        : layer,
+    ),
   };
 }
 

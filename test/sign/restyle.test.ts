@@ -1,5 +1,5 @@
 import { newLayer } from '../../src/sign/newLayer';
-import { inFont, inLook } from '../../src/sign/restyle';
+import { applyBackground, inFont, inLook } from '../../src/sign/restyle';
 import { aSign } from '../support/records';
 
 const custom = aSign('a', {
@@ -32,4 +32,15 @@ test("a font reaches a custom design's name, and spares text set apart", () => {
     'Lora',
     'Nunito',
   ]);
+});
+
+test('a background recolours only the text that loses its contrast', () => {
+  const { layers } = applyBackground(custom, '#ffffff');
+  const expectedColours = ['#000000', '#000000', '#ff0000', '#ffffff'];
+  expect(layers.map(layer => layer.colour)).toEqual(expectedColours);
+});
+
+test("a background recolours a template's explicit text colour", () => {
+  const sign = aSign('a', { textColour: '#ffffff' });
+  expect(applyBackground(sign, '#ffffff').textColour).toBe('#000000');
 });

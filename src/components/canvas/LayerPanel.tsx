@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { applyBackground } from '../../sign/restyle';
 import { FORM_WIDTH, SPACE } from '../../theme';
 import { ColourPicker } from '../colour/ColourPicker';
 import { Form, Text } from '../common';
@@ -31,7 +32,9 @@ export function LayerPanel({ editor }: { editor: LayerEditor }) {
             <ColourPicker
               label="Background colour"
               value={sign.background}
-              onChange={background => editor.edit({ background })}
+              onChange={background =>
+                editor.edit(applyBackground(sign, background))
+              }
             />
             <Text variant="caption" tone="muted">
               Drag a layer to move it, or one of its corners to resize it.

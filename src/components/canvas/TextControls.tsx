@@ -29,6 +29,11 @@ export function TextControls({ editor, layer }: LayerProps) {
         value={field ? editor.sign[field] : layer.text}
         onChangeText={text => editor.write(layer, text)}
       />
+      {!layer.role && (
+        <Text variant="caption" tone="muted">
+          Every guest who gets this design gets this text.
+        </Text>
+      )}
       <View style={styles.row}>
         <View style={styles.font}>
           <Select<string>

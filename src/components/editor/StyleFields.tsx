@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { SIGN_FONTS } from '../../sign/families';
+import { resolveOrientation } from '../../sign/frames';
 import { LOOKS, textColourOf } from '../../sign/looks';
 import { fontOf, inFont, inLook } from '../../sign/restyle';
 import { RADIUS, themedStyles } from '../../theme';
@@ -22,6 +23,8 @@ const ORIENTATIONS: Option<Orientation>[] = [
   { value: 'landscape', label: 'Landscape', icon: 'phone-landscape-outline' },
   { value: 'portrait', label: 'Portrait', icon: 'phone-portrait-outline' },
 ];
+
+const FIXED_ORIENTATIONS = ORIENTATIONS.filter(({ value }) => value !== 'auto');
 
 interface Props {
   sign: Sign;
@@ -72,8 +75,10 @@ export function StyleFields({ sign, onChange }: Props) {
         <ChipChoice
           label="Orientation"
           fills
-          options={ORIENTATIONS}
-          value={sign.orientation}
+          options={
+            sign.templateId === 'custom' ? FIXED_ORIENTATIONS : ORIENTATIONS
+          }
+          value={resolveOrientation(sign)}
           onChange={orientation => onChange({ orientation })}
         />
       </Section>

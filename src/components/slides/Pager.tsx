@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +14,7 @@ import { usePaging } from './usePaging';
 import { useSwipe } from './useSwipe';
 
 const INDICATOR_MS = 2000;
+const SETTLE_DELAY_MS = 400;
 
 interface Props {
   count: number;
@@ -22,6 +23,8 @@ interface Props {
   isTurned: boolean;
   /** A page is turned to only after it calls `onReady`: drawn, or failed. */
   renderPage(index: number, onReady: () => void): ReactNode;
+  /** Called once a page other than `start` has been shown for `SETTLE_DELAY_MS`. */
+  onPageSettled?(index: number): void;
 }
 
 interface PageProps extends Pick<Props, 'renderPage'> {
@@ -64,6 +67,7 @@ export function Pager({
   frame,
   isTurned,
   renderPage,
+  onPageSettled,
 }: Props) {
   const paging = usePaging(count, start);
   const { shown, mounted, ready, turnBy, markReady } = paging;
@@ -72,6 +76,13 @@ export function Pager({
 
   usePageKeys(turnBy);
 
+  const reportSettledPage = useEffectEvent(() => onPageSettled?.(shown));
+  useEffect(() => {
+    if (shown === start) return undefined;
+    const timer = setTimeout(() => reportSettledPage(), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shown, start]);
+
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -79,6 +90,7 @@ export function Pager({
         style={styles.page}
         {...dialProps(place, turnBy)}
       >
+        {!ready.includes(shown) && <Busy label="Loading" />}
         {mounted.map(index => (
           <Page
             key={index}
@@ -90,7 +102,6 @@ export function Pager({
             renderPage={renderPage}
           />
         ))}
-        {!ready.includes(shown) && <Busy label="Loading" />}
         <View style={[styles.corner, frame.insets]}>
           <Hint key={place} text={place} ms={INDICATOR_MS} />
         </View>

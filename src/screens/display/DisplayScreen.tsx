@@ -4,6 +4,7 @@ import { Stage } from '../../components/display/Stage';
 import { Confetti } from '../../components/effects/Confetti';
 import { useSignEffect } from '../../components/effects/useSignEffect';
 import { SignView } from '../../components/sign';
+import { resolveOrientation } from '../../sign/frames';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSign } from '../../store/slices/signsSlice';
 import { markShown } from '../../store/thunks/signs';
@@ -23,7 +24,7 @@ function SignOnStage({ sign }: { sign: Sign }) {
 
   return (
     <Stage
-      orientation={sign.orientation}
+      orientation={resolveOrientation(sign)}
       onExit={goBack}
       onTap={effect && fire}
       onKey={effect && fireOnSpace}

@@ -8,6 +8,7 @@ import {
 import { Stage } from '../../components/display/Stage';
 import { Pager } from '../../components/slides/Pager';
 import { Slide } from '../../components/slides/Slide';
+import { resolveOrientation } from '../../sign/frames';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeck, selectDeckSigns } from '../../store/slices/decksSlice';
 import type { ScreenProps } from '../../types/routes';
@@ -15,13 +16,13 @@ import type { Orientation, Sign } from '../../types/sign';
 
 /** One lock for the whole deck, so the screen never flips between slides. */
 function orientationOf(signs: Sign[]): Orientation {
-  const locks = new Set(signs.map(sign => sign.orientation));
+  const locks = new Set(signs.map(resolveOrientation));
   locks.delete('auto');
   const [lock = 'auto', rival] = locks;
   return rival ? 'auto' : lock;
 }
 
-export function PlayScreen({ route }: ScreenProps<'Play'>) {
+export function PlayScreen({ navigation, route }: ScreenProps<'Play'>) {
   const { deckId, start } = route.params;
   const goBack = useGoBack();
   const deck = useAppSelector(state => selectDeck(state, deckId));
@@ -45,6 +46,7 @@ export function PlayScreen({ route }: ScreenProps<'Play'>) {
           start={Math.trunc(start || 0)}
           frame={frame}
           isTurned={isTurned}
+          onPageSettled={index => navigation.setParams({ start: index })}
           renderPage={(index, onReady) => {
             const sign = signs[index];
             return (
