@@ -257,3 +257,26 @@ test.describe('at a desk', () => {
     expect(await storedOrder(page)).toHaveLength(2);
   });
 });
+
+test('reloading Play keeps the current slide', async ({ page }) => {
+  await openDeck(page, THREE, { path: '/play' });
+  await expectOnlySlide(page, 'Ana Silva');
+  await page.keyboard.press('End');
+  await expect(page).toHaveURL(/start=2/);
+  await page.reload();
+  await expectOnlySlide(page, 'Cho Min');
+});
+
+test('reloading Add names asks before discarding the list', async ({
+  page,
+}) => {
+  await openDeck(page, [], { path: '/names' });
+  await field(page, 'Names').pressSequentially('Ana Silva');
+  const dialogTypes = [];
+  page.on('dialog', dialog => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+  await page.reload();
+  expect(dialogTypes).toEqual(['beforeunload']);
+});

@@ -7,6 +7,8 @@ export interface Windows {
   onAnnounce(listener: (keys: string[]) => void): void;
   /** The window is closing or reloading, and only `leaveNote` will still land. */
   onClosing(listener: () => void): void;
+  /** Prompts before a close or reload, until the returned function is called. */
+  confirmUnload(): () => void;
   leaveNote(text: string): void;
   readNotes(): string[];
   /** Drops this window's own note and the ones it has read. */

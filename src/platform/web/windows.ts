@@ -17,6 +17,11 @@ export const windows: Windows = {
       listener(event.data),
     ),
   onClosing: listener => addEventListener('pagehide', listener),
+  confirmUnload() {
+    const preventUnload = (event: Event) => event.preventDefault();
+    addEventListener('beforeunload', preventUnload);
+    return () => removeEventListener('beforeunload', preventUnload);
+  },
   leaveNote: text => localStorage.setItem(ownNote, text),
   readNotes() {
     notesRead = Object.keys(localStorage).filter(key =>

@@ -91,7 +91,7 @@ export function AddNamesScreen({ route }: ScreenProps<'AddNames'>) {
         deck={deck}
         entries={entries}
         fieldsFor={fieldsFor}
-        hasTypedNames={typed.trim() !== ''}
+        hasInput={file !== undefined || typed.trim() !== ''}
       />
     </Screen>
   );

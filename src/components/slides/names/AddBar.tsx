@@ -15,12 +15,12 @@ import type { GuestEntry } from './useTicks';
 interface Props {
   deck: Deck;
   entries: GuestEntry[];
-  hasTypedNames: boolean;
+  hasInput: boolean;
   fieldsFor(guest: Guest): SignChanges;
 }
 
 /** Saves the ticked guests. It counts the others, which may be scrolled out of sight. */
-export function AddBar({ deck, entries, hasTypedNames, fieldsFor }: Props) {
+export function AddBar({ deck, entries, hasInput, fieldsFor }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [saving, setSaving] = useState<'busy' | 'failed'>();
@@ -55,7 +55,7 @@ export function AddBar({ deck, entries, hasTypedNames, fieldsFor }: Props) {
           onPress={add}
         />
       </View>
-      <DiscardGuard hasNames={hasTypedNames && saving !== 'busy'} />
+      <DiscardGuard hasNames={hasInput && saving !== 'busy'} />
     </ActionBar>
   );
 }

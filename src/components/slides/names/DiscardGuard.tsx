@@ -3,14 +3,19 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
-import { ConfirmSheet } from '../../common';
+import { useEffect, useState } from 'react';
+import { ConfirmSheet, useServices } from '../../common';
 
-/** Asks before the screen is left with typed names on it. */
+/** While `hasNames`, asks for confirmation before navigating away or unloading. */
 export function DiscardGuard({ hasNames }: { hasNames: boolean }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(hasNames, ({ data }) => setLeaving(data.action));
+  const { windows } = useServices();
+  useEffect(
+    () => (hasNames ? windows?.confirmUnload() : undefined),
+    [windows, hasNames],
+  );
   if (!leaving) return null;
   return (
     <ConfirmSheet
