@@ -1,8 +1,14 @@
 // First: fontkit builds its decoders as it is imported.
 import './src/platform/native/textDecoder';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, useState } from 'react';
 import { App } from './App';
-import { nativeServices } from './src/platform/native';
+import { createNativeServices } from './src/platform/native';
 
-registerRootComponent(() => createElement(App, { services: nativeServices }));
+function Root() {
+  // Android keeps the JS runtime across activities, each with its own launch URL.
+  const [services] = useState(createNativeServices);
+  return createElement(App, { services });
+}
+
+registerRootComponent(Root);

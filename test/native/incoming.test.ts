@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { incoming } from '../../src/platform/native/incoming';
+import { createIncoming } from '../../src/platform/native/incoming';
 import { disk } from '../support/phoneDisk';
 
 jest.mock(
@@ -19,10 +19,13 @@ const { url, path, left } = Platform.select({
   android: { url: DOCUMENT, path: DOCUMENT, left: [DOCUMENT] },
 });
 
+let incoming;
+
 const nextFiles = () => new Promise(resolve => incoming.listen(resolve));
 const openIn = url => Linking.addEventListener.mock.lastCall[1]({ url });
 
 beforeEach(() => {
+  incoming = createIncoming();
   disk.clear();
   disk.set(path, BYTES);
   Linking.getInitialURL.mockResolvedValue(url);
@@ -46,7 +49,13 @@ test('the launch file arrives once, later ones as they come, and no copy stays',
 
 test('a file that has gone is reported', async () => {
   disk.clear();
-  const coming = nextFiles();
-  openIn(url);
-  await expect(coming).rejects.toThrow();
+  await expect(nextFiles()).rejects.toThrow();
+});
+
+test('a new root view receives its own launch file', async () => {
+  await nextFiles();
+  disk.set(path, BYTES.slice(2));
+  incoming = createIncoming();
+  const [launchFile] = await nextFiles();
+  expect(launchFile.size).toBe(1);
 });

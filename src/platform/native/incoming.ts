@@ -6,9 +6,6 @@ import { pathOf } from './temporaryFiles';
 
 const INBOX_COPY = /[/-]Inbox\/[^/]+$/;
 
-// The system repeats the launch URL for as long as the app runs.
-let hasAskedForLaunchUrl = false;
-
 /** iOS hands over a copy in the app's Inbox, and never clears it away. */
 async function takeFromInbox(url: string) {
   const path = pathOf(url);
@@ -19,16 +16,20 @@ async function takeFromInbox(url: string) {
   }
 }
 
-export const incoming: Incoming = {
-  listen(onFiles) {
-    function open(url: string | null) {
-      const isIos = Platform.OS === 'ios';
-      if (!url?.startsWith(isIos ? 'file://' : 'content://')) return;
-      onFiles(Promise.all([isIos ? takeFromInbox(url) : copyIn(url, '')]));
-    }
-    if (!hasAskedForLaunchUrl) void Linking.getInitialURL().then(open);
-    hasAskedForLaunchUrl = true;
-    const watch = Linking.addEventListener('url', ({ url }) => open(url));
-    return () => watch.remove();
-  },
-};
+export function createIncoming(): Incoming {
+  // getInitialURL returns the same URL for the lifetime of the root view.
+  let hasReadInitialUrl = false;
+  return {
+    listen(onFiles) {
+      function open(url: string | null) {
+        const isIos = Platform.OS === 'ios';
+        if (!url?.startsWith(isIos ? 'file://' : 'content://')) return;
+        onFiles(Promise.all([isIos ? takeFromInbox(url) : copyIn(url, '')]));
+      }
+      if (!hasReadInitialUrl) void Linking.getInitialURL().then(open);
+      hasReadInitialUrl = true;
+      const watch = Linking.addEventListener('url', ({ url }) => open(url));
+      return () => watch.remove();
+    },
+  };
+}

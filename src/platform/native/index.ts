@@ -9,7 +9,7 @@ import { fonts } from './fonts';
 import { gradient } from './gradient';
 import { imageSources } from './imageSources';
 import { images } from './images';
-import { incoming } from './incoming';
+import { createIncoming } from './incoming';
 import { motion } from './motion';
 import { pdfViewer } from './pdfViewer';
 import { picture } from './picture';
@@ -18,7 +18,7 @@ import { screen } from './screen';
 import { share } from './share';
 import { tv } from './tv';
 
-export const nativeServices: Services = {
+export const createNativeServices = (): Services => ({
   keyValue,
   locale,
   files,
@@ -35,6 +35,6 @@ export const nativeServices: Services = {
   picture,
   motion,
   gradient,
-  incoming,
+  incoming: createIncoming(),
   pdfViewer,
-};
+});
