@@ -21,6 +21,8 @@ function SystemPicker<Value extends string>(props: Props<Value>) {
   return (
     <Picker<Value>
       aria-label={props.label}
+      // The Android picker forwards only this prop to TalkBack.
+      accessibilityLabel={props.label}
       mode="dropdown"
       selectedValue={props.value}
       onValueChange={value => props.onChange(value)}

@@ -25,5 +25,6 @@ export * from './Text';
 export * from './Touchable';
 export * from './countOf';
 export * from './useGoBack';
+export * from './useKeyboardOverlap';
 export * from './useMeasuredSize';
 export * from './useSelectorWhileFocused';

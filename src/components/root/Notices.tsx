@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { SAVE_FAILED } from '../../services/library/Library';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recordsEdited } from '../../store/records';
@@ -11,8 +14,10 @@ import {
 } from '../../store/slices/noticeSlice';
 import { selectStorage } from '../../store/slices/storageSlice';
 import { SPACE } from '../../theme';
-import { Button, IconButton, Message } from '../common';
+import { Button, IconButton, Message, useKeyboardOverlap } from '../common';
 
+const ACTION_BAR_CLEARANCE = 72;
+const TAB_BAR_CLEARANCE = 72;
 const BRIEF_MS = 3500;
 const LONG_MS = 9000;
 
@@ -47,8 +52,9 @@ function PassingNotice({ notice }: { notice: Notice }) {
 export function Notices() {
   const notice = useAppSelector(selectNotice);
   const { isSaveFailing } = useAppSelector(selectStorage);
-  // Above the tab bar and a screen's main action.
-  const bottom = useSafeAreaInsets().bottom + 144;
+  const tabBarOffset = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const keyboardOffset = useKeyboardOverlap(useSafeAreaFrame().height);
+  const bottom = Math.max(tabBarOffset, keyboardOffset) + ACTION_BAR_CLEARANCE;
   return (
     <View style={[styles.notices, { bottom }]}>
       {isSaveFailing && (
