@@ -14,6 +14,12 @@ test('the app uses the scene life cycle', () => {
   );
 });
 
+test('the app declares a scene for an external display', () => {
+  expect(info.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleExternalDisplayNonInteractive',
+  );
+});
+
 test('screens may turn any way and hide the status bar', () => {
   expect(new Set(info.UISupportedInterfaceOrientations).size).toBe(4);
   expect(new Set(info['UISupportedInterfaceOrientations~ipad']).size).toBe(4);
