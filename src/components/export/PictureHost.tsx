@@ -2,14 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { CaptureRequest } from '../../services/picture';
 import { useServices } from '../common';
-import { SceneView } from '../sign';
+import { SceneView, useLogoProgress } from '../sign';
 
 function Subject({ scene, onDrawn, onError }: CaptureRequest) {
   const view = useRef<View>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const [loaded, setLoaded] = useState(0);
-  const logos = scene.items.filter(item => item.kind === 'logo');
-  const isDrawn = isLaidOut && loaded >= logos.length;
+  const { areLogosSettled, markLogoSettled } = useLogoProgress(scene);
+  const isDrawn = isLaidOut && areLogosSettled;
 
   useEffect(() => {
     if (!isDrawn) return;
@@ -31,7 +30,7 @@ function Subject({ scene, onDrawn, onError }: CaptureRequest) {
       <SceneView
         scene={scene}
         width={scene.width / PixelRatio.get()}
-        onLogoLoad={() => setLoaded(count => count + 1)}
+        onLogoLoad={markLogoSettled}
         onLogoError={() => onError(new Error("A logo didn't load."))}
       />
     </View>

@@ -20,9 +20,9 @@ interface Props {
   scene: Scene;
   /** Scales the scene to this width. */
   width?: number;
-  /** One of the two is called for each logo. */
-  onLogoLoad?(): void;
-  onLogoError?(): void;
+  /** Called for each logo layer, on iOS possibly more than once. */
+  onLogoLoad?(layerId: string): void;
+  onLogoError?(layerId: string): void;
 }
 
 export const SceneView = memo(function SceneView({
@@ -52,8 +52,8 @@ export const SceneView = memo(function SceneView({
             <LogoImage
               key={index}
               path={sheet.path}
-              onLoad={onLogoLoad}
-              onError={onLogoError}
+              onLoad={() => onLogoLoad?.(sheet.layerId)}
+              onError={() => onLogoError?.(sheet.layerId)}
               style={{
                 position: 'absolute',
                 left: sheet.box.x * scale,

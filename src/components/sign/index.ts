@@ -5,4 +5,5 @@ export * from './SignPreview';
 export * from './SignThumbnail';
 export * from './SignView';
 export * from './useLineSetter';
+export * from './useLogoProgress';
 export * from './useScene';

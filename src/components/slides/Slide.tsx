@@ -1,7 +1,7 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect } from 'react';
 import type { Frame } from '../../types/scene';
 import type { Sign } from '../../types/sign';
-import { FontFailure, SceneView, useScene } from '../sign';
+import { FontFailure, SceneView, useLogoProgress, useScene } from '../sign';
 
 interface Props {
   sign: Sign;
@@ -12,10 +12,8 @@ interface Props {
 
 export const Slide = memo(function Slide({ sign, frame, onReady }: Props) {
   const { scene, retry } = useScene(sign, frame);
-  const [logosSettled, setLogosSettled] = useState(0);
-  const logos = scene?.items.filter(item => item.kind === 'logo');
-  const isReady = logos ? logosSettled >= logos.length : !!retry;
-  const settle = () => setLogosSettled(count => count + 1);
+  const { areLogosSettled, markLogoSettled } = useLogoProgress(scene);
+  const isReady = areLogosSettled || !!retry;
 
   useEffect(() => {
     if (isReady) onReady();
@@ -24,7 +22,11 @@ export const Slide = memo(function Slide({ sign, frame, onReady }: Props) {
   if (retry) return <FontFailure retry={retry} />;
   return (
     scene && (
-      <SceneView scene={scene} onLogoLoad={settle} onLogoError={settle} />
+      <SceneView
+        scene={scene}
+        onLogoLoad={markLogoSettled}
+        onLogoError={markLogoSettled}
+      />
     )
   );
 });
