@@ -46,7 +46,7 @@ export const SlideList = memo(function SlideList({ deck, signs }: Props) {
     }));
   }, [signs]);
   // A sideways stroke is left to the system's swipe back.
-  const [upOrDown] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  const [upOrDown] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
   const menuSign = signs[menuAt];
 
   return (

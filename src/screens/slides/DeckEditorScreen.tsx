@@ -46,20 +46,22 @@ export function DeckEditorScreen({
 
   if (!deck) return <Missing what="deck" />;
   const isEmpty = deck.signIds.length === 0;
+  // In EmptyState's column, Yoga would stretch a growing button vertically.
+  const areButtonsInRow = isShort || !isEmpty;
   const addButtons = (
     <>
       <Button
         label="Add sign"
         icon="add"
         variant="tinted"
-        grows
+        grows={areButtonsInRow}
         onPress={() => setSheet('addSigns')}
       />
       <Button
         label="Add names"
         icon="people-outline"
         variant="tinted"
-        grows
+        grows={areButtonsInRow}
         onPress={() => navigation.navigate('AddNames', { deckId })}
       />
     </>
