@@ -2,6 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, usePalette, type ColourRole } from '../../theme';
 
@@ -13,10 +14,14 @@ interface Props {
   tone?: ColourRole;
 }
 
-export function Icon({ name, size = 20, tone = 'text' }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'text',
+}: Props) {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={palette[tone]} aria-hidden />;
-}
+});
 
 interface TileProps {
   name: IconName;

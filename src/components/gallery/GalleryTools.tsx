@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectLastNameSign, type GalleryFilter } from '../../store/gallery';
 import { SPACE, useLayout } from '../../theme';
@@ -23,6 +24,20 @@ interface Props {
   onFilter(filter: GalleryFilter): void;
 }
 
+const FilterChips = memo(function FilterChips({
+  filter,
+  onFilter,
+}: Pick<Props, 'filter' | 'onFilter'>) {
+  return (
+    <ChipChoice
+      label="Show"
+      options={FILTERS}
+      value={filter}
+      onChange={onFilter}
+    />
+  );
+});
+
 /** Next guest, search and filter: stacked, or in one row given the width. */
 export function GalleryTools(props: Props) {
   const { isSideBySide } = useLayout();
@@ -42,12 +57,7 @@ export function GalleryTools(props: Props) {
           onChangeText={props.onQuery}
         />
       </View>
-      <ChipChoice
-        label="Show"
-        options={FILTERS}
-        value={props.filter}
-        onChange={props.onFilter}
-      />
+      <FilterChips filter={props.filter} onFilter={props.onFilter} />
     </View>
   );
 }

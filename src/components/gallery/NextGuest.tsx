@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { designOf, newSign, type Design } from '../../sign/newSign';
 import { startingTitle, type TitleChoice } from '../../sign/titleChoice';
@@ -15,7 +15,11 @@ import { TitleChips } from './TitleChips';
 import { useLingeringFocus } from './useLingeringFocus';
 
 /** From a typed name straight to Display, in the design of the last sign. */
-export function NextGuest({ lastSign }: { lastSign: Sign }) {
+export const NextGuest = memo(function NextGuest({
+  lastSign,
+}: {
+  lastSign: Sign;
+}) {
   const dispatch = useAppDispatch();
   const { navigate } = useNavigation();
   const { isShort } = useLayout();
@@ -104,7 +108,7 @@ export function NextGuest({ lastSign }: { lastSign: Sign }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: SPACE.s },
