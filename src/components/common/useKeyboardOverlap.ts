@@ -1,10 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-const SHOW_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { Keyboard, type KeyboardEvent } from 'react-native';
 
 /**
  * Returns how far the on-screen keyboard extends above `bottomY`, a window
@@ -16,13 +11,15 @@ export function useKeyboardOverlap(bottomY: number): number {
     Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
   );
   useEffect(() => {
+    const handleShow = (event: KeyboardEvent) =>
+      setKeyboardY(event.endCoordinates.screenY);
+    const handleHide = () => setKeyboardY(undefined);
+    // Only iOS emits the "will" events.
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, ({ endCoordinates }) =>
-        setKeyboardY(endCoordinates.screenY),
-      ),
-      Keyboard.addListener(HIDE_EVENT, () => setKeyboardY(undefined)),
-      // On iOS, a component that mounts during the dismissal misses HIDE_EVENT.
-      Keyboard.addListener('keyboardDidHide', () => setKeyboardY(undefined)),
+      Keyboard.addListener('keyboardWillShow', handleShow),
+      Keyboard.addListener('keyboardDidShow', handleShow),
+      Keyboard.addListener('keyboardWillHide', handleHide),
+      Keyboard.addListener('keyboardDidHide', handleHide),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
