@@ -8,7 +8,6 @@ export const {
   reducer: decksReducer,
   selectAll: selectDecks,
   selectById: selectDeck,
-  selectEntities: selectDecksById,
 } = recordTable('decks');
 
 export const selectDeckSigns = createSelector(

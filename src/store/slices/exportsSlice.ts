@@ -4,5 +4,4 @@ export const {
   reducer: exportsReducer,
   selectAll: selectExports,
   selectById: selectExport,
-  selectEntities: selectExportsById,
 } = recordTable('exports');
