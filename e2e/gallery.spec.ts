@@ -1,5 +1,5 @@
 import { aDeck, aSign } from '../test/support/records';
-import { button, drawnSign, expect, field, test } from './support/app';
+import { button, drawnSign, expect, field, tab, test } from './support/app';
 import { seedLibrary, storedRecords } from './support/library';
 import { doubleTap, touchScreen } from './support/touch';
 
@@ -188,5 +188,30 @@ test.describe('a sign made for a deck', () => {
   test('search finds the sign and its deck', async ({ page }) => {
     await field(page, 'Search').fill('cho');
     await expectCardTitles(page, ['Cho Min', 'Morning panel']);
+  });
+});
+
+test.describe('a scrolled gallery', () => {
+  test.beforeEach(async ({ page }) => {
+    const signs = Array.from({ length: 200 }, (_, index) =>
+      aSign(`sign-${100 + index}`, { nameText: `Guest ${index}` }),
+    );
+    await openGallery(page, { signs });
+    await button(page, 'Guest 0').hover();
+    await page.mouse.wheel(0, 3700);
+    await expect(button(page, 'Guest 40')).toBeInViewport();
+  });
+
+  test('keeps its offset after a visit to the editor', async ({ page }) => {
+    await button(page, 'Guest 40').tap();
+    await button(page, 'Back').tap();
+    await expect(button(page, 'Guest 40')).toBeInViewport();
+  });
+
+  test('keeps its offset after a visit to another tab', async ({ page }) => {
+    await tab(page, 'Settings').tap();
+    await expect(page.getByText('Default title language')).toBeVisible();
+    await tab(page, 'Gallery').tap();
+    await expect(button(page, 'Guest 40')).toBeInViewport();
   });
 });

@@ -280,3 +280,16 @@ test('reloading Add names asks before discarding the list', async ({
   await page.reload();
   expect(dialogTypes).toEqual(['beforeunload']);
 });
+
+test('the deck editor keeps its scroll offset after an edit', async ({
+  page,
+}) => {
+  await openDeck(page, MANY);
+  await button(page, 'Edit Guest 1').hover();
+  await page.mouse.wheel(0, 7300);
+  await button(page, 'Edit Guest 100').tap();
+  await field(page, 'Name').fill('Ana Silva');
+  await expect(drawnSign(page, 'Ana Silva')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(button(page, 'Edit Ana Silva')).toBeInViewport();
+});

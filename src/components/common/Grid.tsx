@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { FLOATING_CLEARANCE } from './FloatingButton';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -30,6 +32,11 @@ export function Grid<Item extends { id: string }>(props: Props<Item>) {
   const width = room / columns - GAP;
   const list = useRef<FlashListRef<Item>>(null);
 
+  const isFocused = useIsFocused();
+  // On the web a covered screen has `display: none`. FlashList would measure every
+  // cell as 0 there, and lose its scroll offset.
+  const isHidden = Platform.OS === 'web' && !isFocused;
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [props.listing]);
@@ -37,19 +44,21 @@ export function Grid<Item extends { id: string }>(props: Props<Item>) {
   return (
     <View style={styles.fill} onLayout={onLayout}>
       {size && (
-        <FlashList
-          ref={list}
-          data={props.items}
-          numColumns={columns}
-          drawDistance={DRAW_DISTANCE}
-          keyExtractor={idOf}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-          contentContainerStyle={styles.content}
-          renderItem={({ item }) => (
-            <View style={styles.cell}>{props.renderCell(item, width)}</View>
-          )}
-        />
+        <Freeze freeze={isHidden}>
+          <FlashList
+            ref={list}
+            data={props.items}
+            numColumns={columns}
+            drawDistance={DRAW_DISTANCE}
+            keyExtractor={idOf}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+            contentContainerStyle={styles.content}
+            renderItem={({ item }) => (
+              <View style={styles.cell}>{props.renderCell(item, width)}</View>
+            )}
+          />
+        </Freeze>
       )}
     </View>
   );
