@@ -1,7 +1,7 @@
 import { aDeck, aSign } from '../test/support/records';
 import { button, drawnSign, expect, field, tab, test } from './support/app';
 import { seedLibrary, storedRecords } from './support/library';
-import { doubleTap, touchScreen } from './support/touch';
+import { doubleTap, touchScreen, waitForScrollEnd } from './support/touch';
 
 const SIGNS = [
   aSign('ana', { nameText: 'Ana Silva' }),
@@ -200,6 +200,7 @@ test.describe('a scrolled gallery', () => {
     await button(page, 'Guest 0').hover();
     await page.mouse.wheel(0, 3700);
     await expect(button(page, 'Guest 40')).toBeInViewport();
+    await waitForScrollEnd(page);
   });
 
   test('keeps its offset after a visit to the editor', async ({ page }) => {

@@ -14,6 +14,7 @@ async function importFile(page, bytes) {
   await openFile(page, bytes);
   await button(page, 'Import').click();
   await expect(page.getByText(/^Imported /)).toBeVisible();
+  await expect(page).not.toHaveURL(/import$/);
 }
 
 async function storedLibrary(page) {

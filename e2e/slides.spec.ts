@@ -4,7 +4,7 @@ import { button, drawnSign, expect, field, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { seedLibrary, storedRecords } from './support/library';
 import { downloadFrom, pagesOf } from './support/pages';
-import { touchScreen } from './support/touch';
+import { touchScreen, waitForScrollEnd } from './support/touch';
 
 const UPRIGHT = { width: 390, height: 844 };
 const SIDEWAYS = { width: 844, height: 390 };
@@ -287,6 +287,8 @@ test('the deck editor keeps its scroll offset after an edit', async ({
   await openDeck(page, MANY);
   await button(page, 'Edit Guest 1').hover();
   await page.mouse.wheel(0, 7300);
+  await expect(button(page, 'Edit Guest 100')).toBeInViewport();
+  await waitForScrollEnd(page);
   await button(page, 'Edit Guest 100').tap();
   await field(page, 'Name').fill('Ana Silva');
   await expect(drawnSign(page, 'Ana Silva')).toBeVisible();

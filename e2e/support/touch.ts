@@ -40,3 +40,7 @@ export async function doubleTap(page, point) {
     await page.waitForTimeout(200);
   }
 }
+
+/** Waits for the scroll event that react-native-web emits 100 ms after the last. */
+export const waitForScrollEnd = page =>
+  page.evaluate(() => new Promise(resolve => setTimeout(resolve, 300)));
