@@ -1,4 +1,3 @@
-import { LIMITS } from '../../constants/limits';
 import type * as Tools from '../../formats/pdf';
 import { readPng, type Png } from '../../formats/png/readPng';
 import type { Logo } from '../../types/logo';
@@ -6,7 +5,6 @@ import { Refusal } from '../../types/refusal';
 import type { Size } from '../../types/scene';
 import type { FileStore } from '../files';
 import type { Images } from '../images';
-import { toStoredPng } from '../logoImport/toStoredPng';
 import { pacing } from './pacing';
 
 export interface LogoSource {
@@ -44,31 +42,21 @@ function oncePerLogo<Result>(
   };
 }
 
-function parseReencodedPng(bytes: Uint8Array): Png {
-  const png = readPng(bytes);
-  if (!png)
-    throw new Error('images.toPng returned an unsupported PNG variant.');
+async function redrawn(
+  bytes: Uint8Array,
+  images: Images,
+  size?: Size,
+): Promise<Png> {
+  const png = readPng(await images.toPng(bytes, 'png', own => size ?? own));
+  if (!png) throw new Error('The platform wrote no plain PNG.');
   return png;
 }
 
-async function readEmbeddablePng(
-  bytes: Uint8Array,
-  images: Images,
-): Promise<Png> {
-  const png = readPng(bytes);
-  if (png && Math.max(png.width, png.height) <= LIMITS.logoStoredSide)
-    return png;
-  // An imported PNG may be interlaced, indexed or larger than logoStoredSide.
-  const file = { size: bytes.length, read: async () => bytes };
-  return parseReencodedPng((await toStoredPng(images, file)).bytes);
-}
-
 export const logoForPdf = oncePerLogo(async (bytes, images, { splitAlpha }) =>
-  splitAlpha(await readEmbeddablePng(bytes, images), pacing()),
+  // A sign file from elsewhere may hold a kind of PNG that we never write.
+  splitAlpha(readPng(bytes) ?? (await redrawn(bytes, images)), pacing()),
 );
 
 export const isPale = oncePerLogo(async (bytes, images, { hasPaleOutline }) =>
-  hasPaleOutline(
-    parseReencodedPng(await images.toPng(bytes, 'png', () => SAMPLE)),
-  ),
+  hasPaleOutline(await redrawn(bytes, images, SAMPLE)),
 );
