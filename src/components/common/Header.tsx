@@ -16,7 +16,6 @@ const BackButton = memo(function BackButton({ onPress }: { onPress(): void }) {
   return (
     <IconButton
       label="Back"
-
       icon="chevron-back"
       style={styles.back}
       onPress={onPress}

@@ -40,23 +40,25 @@ export function AddBar({ deck, entries, hasInput, fieldsFor }: Props) {
   }
 
   return (
-    <ActionBar>
-      <View style={styles.stack}>
-        {saving === 'failed' && <Message text={SAVE_FAILED} />}
-        {unticked > 0 && (
-          <Text variant="caption" tone="warning" centred aria-live="polite">
-            {`${countOf(unticked, 'unticked row')} will be left out`}
-          </Text>
-        )}
-        <Button
-          label={`Add ${countOf(ticked.length, 'sign')}`}
-          disabled={ticked.length === 0}
-          busy={saving === 'busy'}
-          onPress={add}
-        />
-      </View>
+    <>
+      <ActionBar>
+        <View style={styles.stack}>
+          {saving === 'failed' && <Message text={SAVE_FAILED} />}
+          {unticked > 0 && (
+            <Text variant="caption" tone="warning" centred aria-live="polite">
+              {`${countOf(unticked, 'unticked row')} will be left out`}
+            </Text>
+          )}
+          <Button
+            label={`Add ${countOf(ticked.length, 'sign')}`}
+            disabled={ticked.length === 0}
+            busy={saving === 'busy'}
+            onPress={add}
+          />
+        </View>
+      </ActionBar>
       <DiscardGuard hasNames={hasInput && saving !== 'busy'} />
-    </ActionBar>
+    </>
   );
 }
 
